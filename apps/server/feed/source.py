@@ -1,0 +1,42 @@
+"""Where feed files come from."""
+
+from contextlib import AbstractContextManager
+from dataclasses import dataclass
+from pathlib import Path
+from typing import Protocol
+
+from feed.errors import FeedError
+
+
+class BinaryStream(Protocol):
+    def read(self, size: int, /) -> bytes:
+        """Return at most `size` bytes, or no bytes at the end of the stream."""
+
+
+class FeedSource(Protocol):
+    def open(self, path: str) -> AbstractContextManager[BinaryStream]:
+        """Open the file at a path from `feed.paths`, or raise FeedError.
+
+        The content is JSON or gzip-compressed JSON; `feed.reader` detects which.
+        """
+
+
+@dataclass(frozen=True)
+class DirectorySource:
+    """Reads each path from `<directory>/<path>.json`, or else from `<directory>/<path>.json.gz`."""
+
+    directory: Path
+
+    def __str__(self) -> str:
+        return str(self.directory)
+
+    def open(self, path: str) -> AbstractContextManager[BinaryStream]:
+        stem = self.directory / path.lstrip("/")
+        for suffix in (".json", ".json.gz"):
+            try:
+                return Path(f"{stem}{suffix}").open("rb")
+            except FileNotFoundError:
+                continue
+            except OSError as error:
+                raise FeedError(f"{path}: cannot open {stem}{suffix}: {error.strerror}") from error
+        raise FeedError(f"{path}: file is missing (expected {stem}.json or .json.gz)")
