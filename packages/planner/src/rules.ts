@@ -1,6 +1,5 @@
 export const WINDOW_MINUTES = 360;
 export const MAX_ROUTE_COUNT = 30;
-export const MAX_TRANSFER_COUNT = 2;
 export const MAX_TRANSFER_MINUTES = 90;
 
 const SAME_STATION_TRANSFER_MINUTES = 8;

@@ -3,7 +3,13 @@ import { getElement } from './getElement';
 import type { TrainKey } from './route';
 import type { Direction, Train, TrainType } from './snapshot';
 import { MS_PER_DAY, MS_PER_MINUTE, toStartOfDay, toTaiwanDate, type EpochMs } from './time';
-import { getStationId, getTrainType, listTrains, type Timetable } from './timetable';
+import {
+  findStationIndex,
+  getStationId,
+  getTrainType,
+  listTrains,
+  type Timetable,
+} from './timetable';
 
 export interface ScheduledArrival extends TrainKey {
   stationId: string;
@@ -37,7 +43,7 @@ export function listScheduledArrivals(
   startAt: EpochMs,
   endAt: EpochMs,
 ): ScheduledArrival[] {
-  const stationIndex = timetable.snapshot.stations.findIndex(({ id }) => id === stationId);
+  const stationIndex = findStationIndex(timetable, stationId);
   // A train of the previous service date can run past midnight.
   const firstMidnightAt = toStartOfDay(toTaiwanDate(startAt)) - MS_PER_DAY;
   const arrivals: ScheduledArrival[] = [];

@@ -15,8 +15,19 @@ export function createTimetable(snapshot: Snapshot): Timetable {
   };
 }
 
+export function getStation(timetable: Timetable, stationId: string): Station {
+  const station = timetable.stationsById.get(stationId);
+  if (!station) throw new RangeError(`stationId "${stationId}" is not in the timetable`);
+  return station;
+}
+
 export function getStationId(timetable: Timetable, stationIndex: number): string {
   return getElement(timetable.snapshot.stations, stationIndex).id;
+}
+
+/** Returns -1 for an unknown `stationId`. */
+export function findStationIndex(timetable: Timetable, stationId: string): number {
+  return timetable.snapshot.stations.findIndex((station) => station.id === stationId);
 }
 
 export function findStationPair(timetable: Timetable, stationId: string): StationPair | undefined {
