@@ -4,6 +4,209 @@ info:
   version: 1.0.0
   description: Timetables, fares and live arrivals of Taiwan's two railways.
 paths:
+  /delays:
+    get:
+      operationId: getDelays
+      description: Return the delays, cancellations, platforms and service alerts
+        of the whole network.
+      tags:
+      - delays
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DelayReport'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: Too Many Requests
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: Service Unavailable
+  /health:
+    get:
+      operationId: getHealth
+      description: Return the state of the database and the age of the timetable and
+        of the delays.
+      tags:
+      - health
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: Too Many Requests
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: Service Unavailable
+  /internal/token:
+    post:
+      operationId: createToken
+      description: Exchange a staff member's username and password for an access and
+        a refresh token.
+      tags:
+      - internal
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StaffCredentials'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenObtainPair'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: Bad Request
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: Unauthorized
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: Unsupported Media Type
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: Too Many Requests
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: Service Unavailable
+  /internal/token/refresh:
+    post:
+      operationId: refreshToken
+      description: Exchange a refresh token for a new access token.
+      tags:
+      - internal
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TokenRefresh'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenRefresh'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: Bad Request
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: Unauthorized
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: Unsupported Media Type
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: Too Many Requests
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: Service Unavailable
+  /live:
+    get:
+      operationId: getLiveBoard
+      description: Return a station's trains of the next 120 minutes, by time and
+        then train number.
+      parameters:
+      - in: query
+        name: stationId
+        schema:
+          type: string
+          minLength: 1
+        description: A Station id, such as TRA-1000.
+        required: true
+      tags:
+      - live
+      responses:
+        '200':
+          headers:
+            X-Live-Socket:
+              schema:
+                type: string
+              description: Path of the WebSocket that sends this body. Absent when
+                it is off.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LiveBoard'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: Bad Request
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: Not Found
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: Too Many Requests
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: Service Unavailable
   /timetable:
     get:
       operationId: getTimetable
@@ -45,16 +248,48 @@ paths:
           description: ''
 components:
   schemas:
+    AlertSeverity:
+      enum:
+      - disrupted
+      - stopped
+      type: string
     ApiError:
       type: object
       properties:
         code:
           type: string
+          description: A stable identifier, such as unknown_station.
         message:
           type: string
+          description: The cause, in English, for developers.
       required:
       - code
       - message
+    DelayReport:
+      type: object
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null when delays are absent or more than 5 minutes old.
+        trains:
+          type: array
+          items:
+            $ref: '#/components/schemas/TrainStatus'
+        alerts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ServiceAlert'
+      required:
+      - alerts
+      - trains
+      - updatedAt
+    Direction:
+      enum:
+      - N
+      - S
+      type: string
     FareRow:
       type: object
       description: Adult fares from one station, for one train type and fare direction.
@@ -86,6 +321,27 @@ components:
       - fromIndex
       - toIndexes
       - type
+    Health:
+      type: object
+      properties:
+        database:
+          type: string
+          description: '"ok". An unavailable database gives status 503.'
+        timetableVersion:
+          type: string
+          nullable: true
+        timetableAgeSeconds:
+          type: integer
+          nullable: true
+          description: Since the last successful import.
+        delaysAgeSeconds:
+          type: integer
+          nullable: true
+      required:
+      - database
+      - delaysAgeSeconds
+      - timetableAgeSeconds
+      - timetableVersion
     Line:
       type: object
       properties:
@@ -108,6 +364,64 @@ components:
       - nameZh
       - operator
       - stationIds
+    LiveArrival:
+      type: object
+      properties:
+        stationId:
+          type: string
+        trainNumber:
+          type: string
+        type:
+          type: string
+          description: A TrainType id.
+        direction:
+          $ref: '#/components/schemas/Direction'
+        scheduledAt:
+          type: string
+          format: date-time
+          description: The arrival, or the departure at the first stop.
+        delayMinutes:
+          type: integer
+          minimum: 0
+          nullable: true
+          description: Null when unknown or stale, which does not mean on time.
+        terminusId:
+          type: string
+        serviceDate:
+          type: string
+          format: date
+        isCancelled:
+          type: boolean
+          description: The train does not serve this stop.
+        platform:
+          type: string
+          nullable: true
+      required:
+      - delayMinutes
+      - direction
+      - isCancelled
+      - platform
+      - scheduledAt
+      - serviceDate
+      - stationId
+      - terminusId
+      - trainNumber
+      - type
+    LiveBoard:
+      type: object
+      properties:
+        arrivals:
+          type: array
+          items:
+            $ref: '#/components/schemas/LiveArrival'
+        delaysUpdatedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null when delays are absent or more than 5 minutes old.
+      required:
+      - arrivals
+      - delaysUpdatedAt
     Operator:
       enum:
       - TRA
@@ -134,6 +448,38 @@ components:
       - bookingUrlZh
       - coveredDates
       - id
+    ServiceAlert:
+      type: object
+      properties:
+        id:
+          type: string
+          description: Changes only when the alert does.
+        operator:
+          $ref: '#/components/schemas/Operator'
+        severity:
+          $ref: '#/components/schemas/AlertSeverity'
+        title:
+          type: string
+        description:
+          type: string
+      required:
+      - description
+      - id
+      - operator
+      - severity
+      - title
+    StaffCredentials:
+      type: object
+      properties:
+        username:
+          type: string
+          writeOnly: true
+        password:
+          type: string
+          writeOnly: true
+      required:
+      - password
+      - username
     Station:
       type: object
       properties:
@@ -186,6 +532,16 @@ components:
       - hsrId
       - traId
       - walkMinutes
+    StationPlatform:
+      type: object
+      properties:
+        stationId:
+          type: string
+        platform:
+          type: string
+      required:
+      - platform
+      - stationId
     TimetableSnapshot:
       type: object
       properties:
@@ -240,6 +596,38 @@ components:
       - trainTypes
       - trains
       - version
+    TokenObtainPair:
+      type: object
+      properties:
+        username:
+          type: string
+          writeOnly: true
+        password:
+          type: string
+          writeOnly: true
+        access:
+          type: string
+          readOnly: true
+        refresh:
+          type: string
+          readOnly: true
+      required:
+      - access
+      - password
+      - refresh
+      - username
+    TokenRefresh:
+      type: object
+      properties:
+        access:
+          type: string
+          readOnly: true
+        refresh:
+          type: string
+          writeOnly: true
+      required:
+      - access
+      - refresh
     Train:
       type: object
       description: One distinct train, with every service date on which it runs unchanged.
@@ -313,6 +701,40 @@ components:
       - express
       - local
       type: string
+    TrainStatus:
+      type: object
+      properties:
+        operator:
+          $ref: '#/components/schemas/Operator'
+        trainNumber:
+          type: string
+        serviceDate:
+          type: string
+          format: date
+        delayMinutes:
+          type: integer
+          minimum: 0
+          nullable: true
+          description: Null when unknown or stale, which does not mean on time.
+        isCancelled:
+          type: boolean
+          description: Every stop is cancelled.
+        cancelledStationIds:
+          type: array
+          items:
+            type: string
+        platforms:
+          type: array
+          items:
+            $ref: '#/components/schemas/StationPlatform'
+      required:
+      - cancelledStationIds
+      - delayMinutes
+      - isCancelled
+      - operator
+      - platforms
+      - serviceDate
+      - trainNumber
     TrainType:
       type: object
       properties:

@@ -1,7 +1,13 @@
 import os
 
+from channels.routing import ProtocolTypeRouter
 from django.core.asgi import get_asgi_application
+from django.utils.module_loading import import_string
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
 
-application = get_asgi_application()
+http_application = get_asgi_application()
+# The consumer imports models, which load only after the call above.
+websocket_application = import_string("live.consumers.LiveBoardConsumer").as_asgi()
+
+application = ProtocolTypeRouter({"http": http_application, "websocket": websocket_application})

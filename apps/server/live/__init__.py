@@ -1,0 +1,1 @@
+"""Delays, cancellations, platforms and service alerts, joined to the timetable."""
