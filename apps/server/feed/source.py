@@ -3,21 +3,18 @@
 from contextlib import AbstractContextManager
 from dataclasses import dataclass
 from pathlib import Path
-from typing import Protocol
+from typing import BinaryIO, Protocol
 
 from feed.errors import FeedError
 
-
-class BinaryStream(Protocol):
-    def read(self, size: int, /) -> bytes:
-        """Return at most `size` bytes, or no bytes at the end of the stream."""
+BinaryStream = BinaryIO
 
 
 class FeedSource(Protocol):
-    def open(self, path: str) -> AbstractContextManager[BinaryStream]:
+    def open(self, path: str) -> AbstractContextManager[BinaryIO]:
         """Open the file at a path from `feed.paths`, or raise FeedError.
 
-        The content is JSON or gzip-compressed JSON; `feed.reader` detects which.
+        The stream is seekable and holds JSON or gzip-compressed JSON.
         """
 
 
@@ -30,7 +27,7 @@ class DirectorySource:
     def __str__(self) -> str:
         return str(self.directory)
 
-    def open(self, path: str) -> AbstractContextManager[BinaryStream]:
+    def open(self, path: str) -> AbstractContextManager[BinaryIO]:
         stem = self.directory / path.lstrip("/")
         for suffix in (".json", ".json.gz"):
             try:

@@ -1,6 +1,8 @@
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
 
+SNAPSHOT_DIRECTORY = "snapshots"
+
 
 class ImportRun(models.Model):
     class Status(models.TextChoices):
@@ -28,7 +30,7 @@ class Snapshot(models.Model):
     """A published `GET /timetable` body. The first row in the default order is the current one."""
 
     version = models.CharField(help_text="Digest of the content.")
-    file = models.FileField(upload_to="snapshots", help_text="Gzip-compressed JSON.")
+    file = models.FileField(upload_to=SNAPSHOT_DIRECTORY, help_text="Gzip-compressed JSON.")
     uncompressed_bytes = models.PositiveIntegerField()
     start_date = models.DateField()
     is_sample = models.BooleanField(default=False)

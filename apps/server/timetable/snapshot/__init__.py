@@ -1,0 +1,1 @@
+"""Builds, publishes and expires the `GET /timetable` body."""
