@@ -1,0 +1,1 @@
+"""A generated timetable on the real network, in the format of the open-data feed."""
