@@ -14,7 +14,7 @@ import tenacity
 from django.conf import settings
 from django.core.exceptions import ImproperlyConfigured
 from django.views.decorators.debug import sensitive_variables
-from pydantic import SecretStr
+from pydantic import HttpUrl, SecretStr, ValidationError
 
 from feed.errors import FeedError
 from feed.http_cache import ResponseCache
@@ -139,6 +139,7 @@ def _get_retry_delay(state: tenacity.RetryCallState) -> float:
     return tenacity.wait_exponential(exp_base=4, max=60)(state)
 
 
+@sensitive_variables()
 def create_configured_source() -> HttpSource | None:
     """Return the source that the FEED_* settings describe, or None when they name no feed.
 
@@ -154,9 +155,8 @@ def create_configured_source() -> HttpSource | None:
         return None
     if missing_names := [name for name, value in required_values.items() if not value]:
         raise ImproperlyConfigured(f"The feed settings lack {', '.join(missing_names)}.")
-    for name in ("FEED_BASE_URL", "FEED_TOKEN_URL"):
-        if not required_values[name].startswith(("https://", "http://")):
-            raise ImproperlyConfigured(f"{name} must start with https:// or http://.")
+    _check_url_setting("FEED_BASE_URL", settings.FEED_BASE_URL)
+    _check_url_setting("FEED_TOKEN_URL", settings.FEED_TOKEN_URL)
 
     options = HttpOptions(
         base_url=settings.FEED_BASE_URL,
@@ -170,6 +170,14 @@ def create_configured_source() -> HttpSource | None:
         max_attempts=settings.FEED_MAX_ATTEMPTS,
     )
     return _get_shared_source(options, settings.FEED_RATE_LIMIT)
+
+
+def _check_url_setting(name: str, url: str) -> None:
+    try:
+        HttpUrl(url)
+    except ValidationError:
+        # The value is not quoted, since a secret can be pasted into the wrong variable.
+        raise ImproperlyConfigured(f"{name} must be an http or https URL.") from None
 
 
 @cache

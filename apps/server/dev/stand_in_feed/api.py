@@ -27,6 +27,9 @@ class Response:
     headers: dict[str, str] = field(default_factory=dict)
 
 
+UNAUTHORIZED_RESPONSE = Response(HTTPStatus.UNAUTHORIZED, b"invalid token")
+
+
 @dataclass(frozen=True)
 class FileVersion:
     digest: bytes = b""
@@ -54,7 +57,7 @@ class FeedApi:
 
     def get_file(self, path: str, authorization: str, if_modified_since: str) -> Response:
         if authorization not in {f"Bearer {token}" for token in self.valid_tokens}:
-            return Response(HTTPStatus.UNAUTHORIZED, b"invalid token")
+            return UNAUTHORIZED_RESPONSE
         try:
             with self.source.open(path) as stream:
                 content = stream.read()

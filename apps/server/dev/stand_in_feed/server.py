@@ -11,13 +11,12 @@ from urllib.parse import parse_qsl
 from django.db import connections
 from pydantic import BaseModel, Field, PositiveInt, ValidationError
 
-from dev.stand_in_feed.api import FeedApi, Response
+from dev.stand_in_feed.api import UNAUTHORIZED_RESPONSE, FeedApi, Response
 from feed.source import FeedSource
 
 HOST = "127.0.0.1"
 TOKEN_PATH = "/token"
 SWITCHES_PATH = "/switches"
-RETRY_AFTER_SECONDS = 2
 
 
 class Fault(StrEnum):
@@ -28,20 +27,12 @@ class Fault(StrEnum):
     OFFLINE = "offline"
 
 
-FAULT_RESPONSES: dict[Fault | None, Response] = {
-    Fault.UNAUTHORIZED: Response(HTTPStatus.UNAUTHORIZED, b"invalid token"),
-    Fault.RATE_LIMITED: Response(
-        HTTPStatus.TOO_MANY_REQUESTS, headers={"Retry-After": str(RETRY_AFTER_SECONDS)}
-    ),
-    Fault.SERVER_ERROR: Response(HTTPStatus.INTERNAL_SERVER_ERROR),
-}
-
-
 class Switches(BaseModel, extra="forbid"):
     delay_seconds: float = Field(default=0, ge=0, le=3600)
     fault: Fault | None = None
     fault_count: PositiveInt | None = None
-    """How many more file requests fail. None means all of them."""
+    """How many more requests fail. None means all of them."""
+    retry_after_seconds: PositiveInt = 2
 
     def consume_fault(self) -> Fault | None:
         fault = self.fault
@@ -77,15 +68,29 @@ class RequestHandler(BaseHTTPRequestHandler):
             self._write_response(self._set_switches(form))
         elif self.path != TOKEN_PATH:
             self._write_response(Response(HTTPStatus.NOT_FOUND))
-        elif self.server.switches.fault is not Fault.OFFLINE:
+        elif self.server.switches.fault is Fault.OFFLINE:
+            self.server.switches.consume_fault()
+            self.close_connection = True
+        else:
             self._write_response(self.server.api.issue_token(form))
 
     def do_GET(self) -> None:
-        fault = self.server.switches.consume_fault()
-        time.sleep(self.server.switches.delay_seconds)
-        if fault is not Fault.OFFLINE:
-            response = FAULT_RESPONSES.get(fault) or self._get_file()
-            self._write_response(response, is_truncated=fault is Fault.TRUNCATED)
+        switches = self.server.switches
+        time.sleep(switches.delay_seconds)
+        match switches.consume_fault():
+            case None:
+                self._write_response(self._get_file())
+            case Fault.UNAUTHORIZED:
+                self._write_response(UNAUTHORIZED_RESPONSE)
+            case Fault.RATE_LIMITED:
+                headers = {"Retry-After": str(switches.retry_after_seconds)}
+                self._write_response(Response(HTTPStatus.TOO_MANY_REQUESTS, headers=headers))
+            case Fault.SERVER_ERROR:
+                self._write_response(Response(HTTPStatus.INTERNAL_SERVER_ERROR))
+            case Fault.TRUNCATED:
+                self._write_response(self._get_file(), is_truncated=True)
+            case Fault.OFFLINE:
+                self.close_connection = True
 
     def finish(self) -> None:
         super().finish()
