@@ -36,7 +36,9 @@ class PathEnumerator {
   /** Calls must come in descending departure order. */
   enumerateFrom(board: Stop): void {
     this.departure = board.departure;
-    this.rideTrain(board, 0, this.transferCount);
+    if (this.transferCount > 0 || this.isCandidateLastLeg(board, 0)) {
+      this.rideTrain(board, 0, this.transferCount);
+    }
   }
 
   private rideTrain(board: Stop, paidFare: number, transfersLeft: number): void {
@@ -79,11 +81,9 @@ class PathEnumerator {
   }
 
   private completePath(lastLeg: PathLeg, paidFare: number): void {
-    const { arrival } = lastLeg.alight;
     const fare = paidFare + getLegFare(lastLeg.board, lastLeg.alight);
-    if (this.transferCount > 0 || this.isCandidate(arrival, fare)) {
-      this.collector.addPath({ ...this.toSummary(arrival, fare), legs: [...this.legs, lastLeg] });
-    }
+    const summary = this.toSummary(lastLeg.alight.arrival, fare);
+    this.collector.addPath({ ...summary, legs: [...this.legs, lastLeg] });
   }
 
   private isCandidateLastLeg(board: Stop, paidFare: number): boolean {
