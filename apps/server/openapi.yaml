@@ -56,6 +56,75 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: Service Unavailable
+  /internal/imports:
+    get:
+      operationId: listImports
+      description: List the latest import runs.
+      tags:
+      - internal
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ImportRun'
+          description: Newest first.
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: Unauthorized
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: Forbidden
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: Service Unavailable
+    post:
+      operationId: startImport
+      description: Queue an import of the configured feed.
+      tags:
+      - internal
+      security:
+      - jwtAuth: []
+      responses:
+        '202':
+          description: The run is listed once a worker starts it.
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: Unauthorized
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: Forbidden
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: Conflict
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: Service Unavailable
   /internal/token:
     post:
       operationId: createToken
@@ -166,8 +235,11 @@ paths:
         schema:
           type: string
           minLength: 1
-        description: A Station id, such as TRA-1000.
+        description: A Station id.
         required: true
+        examples:
+          Taipei:
+            value: TRA-1000
       tags:
       - live
       responses:
@@ -231,21 +303,21 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/TimetableSnapshot'
-          description: ''
+          description: The current snapshot.
         '204':
-          description: '`since` is current.'
+          description: '`since` is the current version.'
         '429':
           content:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
-          description: ''
+          description: Too Many Requests
         '503':
           content:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
-          description: ''
+          description: Service Unavailable
 components:
   schemas:
     AlertSeverity:
@@ -342,6 +414,57 @@ components:
       - delaysAgeSeconds
       - timetableAgeSeconds
       - timetableVersion
+    ImportRun:
+      type: object
+      properties:
+        id:
+          type: integer
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ImportStatus'
+          readOnly: true
+        version:
+          type: string
+          readOnly: true
+          description: The version that was current afterwards.
+        warnings:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        error:
+          type: string
+          readOnly: true
+        isSample:
+          type: boolean
+        startedAt:
+          type: string
+          format: date-time
+        finishedAt:
+          type: string
+          format: date-time
+          nullable: true
+        rowCounts:
+          type: object
+          additionalProperties:
+            type: integer
+      required:
+      - error
+      - finishedAt
+      - id
+      - isSample
+      - rowCounts
+      - startedAt
+      - status
+      - version
+      - warnings
+    ImportStatus:
+      enum:
+      - running
+      - succeeded
+      - failed
+      type: string
     Line:
       type: object
       properties:
@@ -757,3 +880,8 @@ components:
       - isBookable
       - nameEn
       - nameZh
+  securitySchemes:
+    jwtAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT

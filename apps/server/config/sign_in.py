@@ -36,7 +36,8 @@ class LockoutThrottle(BaseThrottle):
     """Reports a lockout as an API error. Without it, the response would be a plain 401."""
 
     def allow_request(self, request: Request, view: APIView) -> bool:
-        return bool(AxesProxyHandler.is_allowed(request))
+        # The lockout is per address. Without credentials, django-axes would read the raw body.
+        return bool(AxesProxyHandler.is_allowed(request, credentials={"username": None}))
 
     def wait(self) -> float:
         return settings.AXES_COOLOFF_TIME.total_seconds()

@@ -3,13 +3,15 @@
 from collections.abc import Iterable
 from dataclasses import dataclass
 
+from pydantic import Field
+
 from feed import paths
 from feed.reader import FeedRow, read_rows
 from feed.source import FeedSource
 
 # TRA's Status is a number and THSR's is a symbol. Any other value is a disruption.
-NORMAL_STATUSES = (1, "", None)
-STOPPED_STATUSES = (0, "X")
+NORMAL_STATUSES = ("1", "", None)
+STOPPED_STATUSES = ("0", "X")
 
 
 @dataclass(frozen=True)
@@ -23,7 +25,7 @@ class AlertRow(FeedRow):
     # StartTime is not read: THSR sends the year 1, which overflows on conversion to UTC.
     title: str
     description: str | None = None
-    status: int | str | None = None
+    status: str | None = Field(default=None, coerce_numbers_to_str=True)
 
 
 def read_tra_alerts(source: FeedSource) -> list[Alert]:

@@ -14,6 +14,7 @@ from pydantic import (
 from pydantic_core import PydanticOmit
 
 from feed import paths
+from feed.fields import Code, Text
 from feed.reader import FeedRow, read_document
 from feed.source import FeedSource
 
@@ -25,7 +26,7 @@ UNDECIDED_PLATFORM = "00"
 
 
 class LiveRow(FeedRow):
-    train_number: str = Field(alias="TrainNo")
+    train_number: Code = Field(alias="TrainNo")
     updated_at: AwareDatetime = Field(alias="UpdateTime")
 
 
@@ -40,14 +41,14 @@ class DelayRow(LiveRow):
 
 
 class StopStatusRow(LiveRow):
-    station_code: str = Field(alias="StationID")
-    platform: str = ""
+    station_code: Code = Field(alias="StationID")
+    platform: Text | None = None
     running_status: int | None = None
 
-    @field_validator("platform", mode="before")
+    @field_validator("platform")
     @classmethod
-    def clear_unknown_platform(cls, platform: object) -> object:
-        return "" if platform in (None, UNDECIDED_PLATFORM) else platform
+    def clear_unknown_platform(cls, platform: str | None) -> str | None:
+        return None if platform in ("", UNDECIDED_PLATFORM) else platform
 
     @property
     def is_cancelled(self) -> bool:

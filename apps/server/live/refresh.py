@@ -82,7 +82,7 @@ def _store_stop_statuses(board: StationLiveBoard) -> None:
             StopStatus(
                 **key._asdict(),
                 station_id=Station.build_id(key.operator, station_code),
-                platform=row.platform,
+                platform=row.platform or "",
                 is_cancelled=row.is_cancelled,
                 # Unlike a delay, a cancellation holds for as long as the board lists it.
                 updated_at=board.updated_at,

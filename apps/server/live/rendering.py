@@ -1,14 +1,13 @@
 """JSON bodies for the HTTP views and the WebSocket.
 
-Every rider gets the same body, so each process caches it for LIVE_CACHE_SECONDS.
+Every rider gets the same body, so in production each process caches it for a few seconds.
 """
 
 import re
 from collections.abc import Callable
 from typing import Any
 
-from django.conf import settings
-from django.core.cache import cache
+from django.core.cache import caches
 from django.utils import timezone
 from rest_framework.exceptions import NotFound, ValidationError
 from rest_framework.renderers import JSONRenderer
@@ -53,8 +52,9 @@ def _get_station(station_id: str) -> Station:
 
 
 def _get_or_render_body(cache_key: str, create_serializer: Callable[[], Serializer[Any]]) -> bytes:
+    cache = caches["live"]
     body: bytes | None = cache.get(cache_key)
     if body is None:
         body = JSONRenderer().render(create_serializer().data)
-        cache.set(cache_key, body, settings.LIVE_CACHE_SECONDS)
+        cache.set(cache_key, body)
     return body

@@ -49,10 +49,10 @@ class TrainStatusSerializer(serializers.Serializer[TrainStatus]):
         source="delay_minutes", min_value=0, allow_null=True, help_text=DELAY_HELP_TEXT
     )
     isCancelled = serializers.BooleanField(
-        source="is_cancelled", help_text="Every stop is cancelled."
+        source="cancellation.is_whole_run", help_text="Every stop is cancelled."
     )
     cancelledStationIds = serializers.ListField(
-        source="cancelled_station_ids", child=serializers.CharField()
+        source="cancellation.station_ids", child=serializers.CharField()
     )
     platforms = StationPlatformSerializer(many=True)
 

@@ -1,7 +1,7 @@
 from django.conf import settings
 from django.http import HttpResponse
 from django.utils import timezone
-from drf_spectacular.utils import OpenApiParameter, extend_schema
+from drf_spectacular.utils import OpenApiExample, OpenApiParameter, extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -29,7 +29,8 @@ class LiveBoardView(PublicView):
                 "stationId",
                 {"type": "string", "minLength": 1},
                 required=True,
-                description="A Station id, such as TRA-1000.",
+                description="A Station id.",
+                examples=[OpenApiExample("Taipei", "TRA-1000")],
             ),
             OpenApiParameter(
                 LIVE_SOCKET_HEADER,

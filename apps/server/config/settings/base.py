@@ -87,12 +87,13 @@ AXES_COOLOFF_TIME = timedelta(minutes=15)
 AXES_CLIENT_IP_CALLABLE = "config.sign_in.get_client_address"
 AXES_VERBOSE = False
 
-# Holds the throttle's counters and the live bodies, so that no public request needs Redis.
-CACHES = {
+CACHES: dict[str, dict[str, object]] = {
+    # The throttle counts in process memory, so that no public request needs Redis.
     "default": {
         "BACKEND": "django.core.cache.backends.locmem.LocMemCache",
         "OPTIONS": {"MAX_ENTRIES": 50_000},
     },
+    "live": {"BACKEND": "django.core.cache.backends.dummy.DummyCache"},
 }
 
 # A carrier puts thousands of phones behind one address, and an open board polls once a minute.
@@ -105,7 +106,7 @@ IMPORT_MIN_SERVICE_RATIO = env.float("IMPORT_MIN_SERVICE_RATIO", default=0.5)
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["rest_framework_simplejwt.authentication.JWTAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAdminUser"],
-    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["config.parsers.DepthLimitedJsonParser"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "DEFAULT_THROTTLE_CLASSES": ["rest_framework.throttling.AnonRateThrottle"],
@@ -142,7 +143,6 @@ FEED_CACHE_DIRECTORY = Path(
     env.str("FEED_CACHE_DIRECTORY", default=str(BASE_DIR / "var" / "feed-cache"))
 )
 
-LIVE_CACHE_SECONDS = 0
 LIVE_POLLING_ENABLED = env.bool("LIVE_POLLING_ENABLED", default=True)
 LIVE_SOCKET_ENABLED = env.bool("LIVE_SOCKET_ENABLED", default=False)
 LIVE_SOCKET_INTERVAL_SECONDS = 5

@@ -1,7 +1,13 @@
 """Production settings. Secrets and hosts have no default."""
 
+from django.core.exceptions import ImproperlyConfigured
+
 from config.settings.base import *
-from config.settings.base import MIDDLEWARE, NUM_PROXIES, env
+from config.settings.base import CACHES, MIDDLEWARE, NUM_PROXIES, env
+
+required_names = ("DJANGO_SECRET_KEY", "ALLOWED_HOSTS", "DATABASE_URL", "REDIS_URL")
+if missing_names := [name for name in required_names if not env.str(name, default="")]:
+    raise ImproperlyConfigured(f"The environment lacks {', '.join(missing_names)}.")
 
 SECRET_KEY = env.str("DJANGO_SECRET_KEY")
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
@@ -16,7 +22,12 @@ CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 # The feed's quota is per account, so all worker processes count their requests together.
 FEED_RATE_LIMIT_STORAGE_URL = CELERY_BROKER_URL
 
-LIVE_CACHE_SECONDS = 10
+CACHES["live"] = {
+    "BACKEND": "django.core.cache.backends.locmem.LocMemCache",
+    "LOCATION": "live",
+    "TIMEOUT": 10,
+    "OPTIONS": {"MAX_ENTRIES": 1000},
+}
 
 MIDDLEWARE.insert(
     MIDDLEWARE.index("django.middleware.security.SecurityMiddleware") + 1,

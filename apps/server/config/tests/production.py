@@ -1,0 +1,49 @@
+"""Runs processes under the production settings."""
+
+import os
+import subprocess
+import sys
+from urllib.parse import urlencode
+
+from django.conf import settings
+from django.db import connection
+
+REQUIRED_VARIABLES = {
+    "DJANGO_SECRET_KEY": "test-only-0123456789-abcdefghijklmnopqrstuvwxyz-ABCDEFGHIJ",
+    "ALLOWED_HOSTS": "testserver",
+    "DATABASE_URL": "postgres:///unused",
+    "REDIS_URL": "redis+socket:///nonexistent/redis.sock",
+}
+
+
+def build_production_environment(**variables):
+    """Return a minimal deployment's environment. A variable that is None is left out."""
+    libpq_variables = {name: value for name, value in os.environ.items() if name.startswith("PG")}
+    environment = {
+        "DJANGO_SETTINGS_MODULE": "config.settings.production",
+        **libpq_variables,
+        **REQUIRED_VARIABLES,
+        **variables,
+    }
+    return {name: value for name, value in environment.items() if value is not None}
+
+
+def build_test_database_url():
+    database = connection.settings_dict
+    parameters = {
+        name.lower(): database[name]
+        for name in ("HOST", "PORT", "USER", "PASSWORD")
+        if database[name]
+    }
+    return f"postgres:///{database['NAME']}?{urlencode(parameters)}"
+
+
+def run_management_command(*arguments, **variables):
+    return subprocess.run(
+        [sys.executable, "manage.py", *arguments],
+        cwd=settings.BASE_DIR,
+        env=build_production_environment(**variables),
+        capture_output=True,
+        text=True,
+        check=False,
+    )
