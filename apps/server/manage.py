@@ -5,8 +5,14 @@ import os
 import sys
 from pathlib import Path
 
-import environ
-from django.core.management import execute_from_command_line
+try:
+    import environ
+    from django.core.management import execute_from_command_line
+except ModuleNotFoundError as error:
+    sys.exit(
+        f"Python package {error.name!r} is missing."
+        " Run `poetry -C apps/server install` in the repository root."
+    )
 
 SERVER_DIRECTORY = Path(__file__).resolve().parent
 

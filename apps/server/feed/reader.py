@@ -7,6 +7,7 @@ import zlib
 from codecs import BOM_UTF8
 from collections.abc import Iterator
 from contextlib import contextmanager
+from dataclasses import dataclass
 from typing import BinaryIO, TypeVar
 
 import ijson
@@ -18,7 +19,10 @@ from feed.source import FeedSource
 
 MAX_FILE_BYTES = 200_000_000
 MAX_DOCUMENT_BYTES = 20_000_000
+MAX_ROW_BYTES = 1_000_000
+MAX_NESTING_DEPTH = 100
 
+_BUFFER_BYTES = 2048
 _GZIP_MAGIC = b"\x1f\x8b"
 
 JsonStream = BinaryIO | gzip.GzipFile
@@ -42,20 +46,23 @@ def read_rows(
     max_bytes: int = MAX_FILE_BYTES,
 ) -> Iterator[Row]:
     """Stream the rows of the array `array_name`, or of the top-level array when it is None."""
-    array_prefix = array_name or ""
     item_prefix = f"{array_name}.item" if array_name else "item"
+    array_label = f"{array_name or 'top-level'} array"
     with _open_json(source, path, max_bytes) as stream:
         start_offset = stream.tell()
+        limiter = _RowLimiter(stream, path, array_label)
+        items = ijson.items(limiter, item_prefix, use_float=True, buf_size=_BUFFER_BYTES)
         row_number = 0
-        for row_number, item in enumerate(ijson.items(stream, item_prefix, use_float=True), 1):
+        for row_number, item in enumerate(items, 1):
+            limiter.start_next_row()
             try:
                 yield row_type.model_validate(item)
             except ValidationError as error:
                 raise FeedError(f"{path}: row {row_number}: {_describe_error(error)}") from error
         if row_number == 0:
             stream.seek(start_offset)
-            if (array_prefix, "start_array", None) not in ijson.parse(stream):
-                raise FeedError(f"{path}: has no {array_name or 'top-level'} array")
+            if (array_name or "", "start_array", None) not in ijson.parse(stream):
+                raise FeedError(f"{path}: has no {array_label}")
 
 
 def read_document(source: FeedSource, path: str, document_type: type[Row]) -> Row:
@@ -65,6 +72,34 @@ def read_document(source: FeedSource, path: str, document_type: type[Row]) -> Ro
             return document_type.model_validate_json(stream.read())
         except ValidationError as error:
             raise FeedError(f"{path}: {_describe_error(error)}") from error
+
+
+@dataclass
+class _RowLimiter:
+    """Bounds one row, because ijson's cost is quadratic in nesting depth and in string length."""
+
+    stream: JsonStream
+    path: str
+    array_label: str
+    byte_count: int = 0
+    depth: int = 0
+
+    def start_next_row(self) -> None:
+        self.byte_count = self.depth = 0
+
+    def read(self, size: int) -> bytes:
+        if self.depth > MAX_NESTING_DEPTH:
+            raise FeedError(f"{self.path}: JSON is nested over {MAX_NESTING_DEPTH} levels deep")
+        if self.byte_count > MAX_ROW_BYTES:
+            raise FeedError(
+                f"{self.path}: no row of the {self.array_label} ends within {MAX_ROW_BYTES:,} bytes"
+            )
+        data = self.stream.read(size)
+        self.byte_count += len(data)
+        # Counting is skipped for the usual row, which ends within one buffer.
+        if self.byte_count > size:
+            self.depth += data.count(b"[") + data.count(b"{") - data.count(b"]") - data.count(b"}")
+        return data
 
 
 @contextmanager
@@ -86,7 +121,9 @@ def _open_json(source: FeedSource, path: str, max_bytes: int) -> Iterator[JsonSt
         except (EOFError, gzip.BadGzipFile, zlib.error) as error:
             raise FeedError(f"{path}: truncated or corrupt gzip data: {error}") from error
         except (ijson.JSONError, UnicodeError) as error:
-            cause = str(error).splitlines()[0]
+            # The parser's message is bytes when it quotes input that is not UTF-8.
+            is_encoding_error = isinstance(error, UnicodeError) or isinstance(error.args[0], bytes)
+            cause = "invalid UTF-8" if is_encoding_error else str(error).splitlines()[0]
             raise FeedError(f"{path}: truncated or malformed JSON: {cause}") from error
         except OSError as error:
             raise FeedError(f"{path}: cannot be read: {error}") from error

@@ -7,8 +7,6 @@ from typing import BinaryIO, Protocol
 
 from feed.errors import FeedError
 
-BinaryStream = BinaryIO
-
 
 class FeedSource(Protocol):
     def open(self, path: str) -> AbstractContextManager[BinaryIO]:

@@ -101,13 +101,13 @@ class TimetableSnapshotSerializer(RowSerializer):
     fares = FareRowSerializer(many=True)
 
 
-class ImportRunSerializer(serializers.Serializer[ImportRun]):
-    id = serializers.IntegerField()
-    status = serializers.ChoiceField(ImportRun.Status.choices)
+class ImportRunSerializer(serializers.ModelSerializer[ImportRun]):
     isSample = serializers.BooleanField(source="is_sample")
     startedAt = serializers.DateTimeField(source="started_at")
     finishedAt = serializers.DateTimeField(source="finished_at", allow_null=True)
-    version = serializers.CharField(allow_blank=True)
     rowCounts = serializers.DictField(source="row_counts", child=serializers.IntegerField())
-    warnings = StringListField()
-    error = serializers.CharField(allow_blank=True)
+
+    class Meta:
+        model = ImportRun
+        read_only_fields = ("id", "status", "version", "warnings", "error")
+        fields = (*read_only_fields, "isSample", "startedAt", "finishedAt", "rowCounts")

@@ -1,26 +1,33 @@
 import gzip
-import logging
+from http import HTTPStatus
 
 from django.http import HttpResponse
 from drf_spectacular.utils import OpenApiParameter, OpenApiResponse, extend_schema
-from rest_framework import status
+from kombu.exceptions import OperationalError as BrokerError
 from rest_framework.exceptions import APIException
+from rest_framework.permissions import IsAdminUser
 from rest_framework.request import Request
+from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from config.errors import ApiErrorSerializer
-from timetable.models import Snapshot
-from timetable.serializers import TimetableSnapshotSerializer
-
-logger = logging.getLogger(__name__)
+from config.errors import describe_errors
+from feed.http_source import create_configured_source
+from timetable.locks import is_import_running
+from timetable.models import ImportRun, Snapshot
+from timetable.serializers import ImportRunSerializer, TimetableSnapshotSerializer
+from timetable.snapshot.publishing import read_snapshot_file
+from timetable.tasks import import_feed
 
 UNCOMPRESSED_LENGTH_HEADER = "X-Uncompressed-Length"
+LISTED_IMPORT_RUN_COUNT = 50
 
 
-class TimetableUnavailableError(APIException):
-    status_code = status.HTTP_503_SERVICE_UNAVAILABLE
-    default_code = "timetable_unavailable"
-    default_detail = "No timetable is published."
+class ConflictError(APIException):
+    status_code = HTTPStatus.CONFLICT
+
+
+class ServiceUnavailableError(APIException):
+    status_code = HTTPStatus.SERVICE_UNAVAILABLE
 
 
 class TimetableView(APIView):
@@ -36,26 +43,27 @@ class TimetableView(APIView):
                 int,
                 OpenApiParameter.HEADER,
                 description="Size of the decoded body in bytes, for download progress.",
-                response=[status.HTTP_200_OK],
+                response=[200],
             ),
         ],
         responses={
-            status.HTTP_200_OK: TimetableSnapshotSerializer,
-            status.HTTP_204_NO_CONTENT: OpenApiResponse(description="`since` is current."),
-            status.HTTP_429_TOO_MANY_REQUESTS: ApiErrorSerializer,
-            status.HTTP_503_SERVICE_UNAVAILABLE: ApiErrorSerializer,
+            200: OpenApiResponse(TimetableSnapshotSerializer, "The current snapshot."),
+            204: OpenApiResponse(description="`since` is the current version."),
+            **describe_errors(429, 503),
         },
     )
     def get(self, request: Request) -> HttpResponse:
         """Return the stations, trains and fares for yesterday to today + 29."""
         snapshot = Snapshot.objects.first()
         if snapshot is None:
-            raise TimetableUnavailableError
+            raise ServiceUnavailableError("No timetable is published.", "timetable_unavailable")
         headers = {"Cache-Control": "no-cache", "Vary": "Accept-Encoding"}
         if request.query_params.get("since") == snapshot.version:
-            return HttpResponse(status=status.HTTP_204_NO_CONTENT, headers=headers)
+            return Response(status=HTTPStatus.NO_CONTENT, headers=headers)
 
-        body = _read_compressed_body(snapshot)
+        body = read_snapshot_file(snapshot)
+        if body is None:
+            raise ServiceUnavailableError("The snapshot is unreadable.", "timetable_unavailable")
         headers[UNCOMPRESSED_LENGTH_HEADER] = str(snapshot.uncompressed_bytes)
         if "gzip" in request.headers.get("Accept-Encoding", ""):
             headers["Content-Encoding"] = "gzip"
@@ -64,10 +72,37 @@ class TimetableView(APIView):
         return HttpResponse(body, content_type="application/json", headers=headers)
 
 
-def _read_compressed_body(snapshot: Snapshot) -> bytes:
-    try:
-        with snapshot.file.open("rb") as file:
-            return bytes(file.read())
-    except OSError as error:
-        logger.exception("Cannot read snapshot file %s", snapshot.file.name)
-        raise TimetableUnavailableError("The published timetable cannot be read.") from error
+class ImportsView(APIView):
+    permission_classes = (IsAdminUser,)
+
+    @extend_schema(
+        operation_id="listImports",
+        responses={
+            200: OpenApiResponse(ImportRunSerializer(many=True), "Newest first."),
+            **describe_errors(401, 403, 503),
+        },
+    )
+    def get(self, request: Request) -> Response:
+        """List the latest import runs."""
+        runs = ImportRun.objects.all()[:LISTED_IMPORT_RUN_COUNT]
+        return Response(ImportRunSerializer(runs, many=True).data)
+
+    @extend_schema(
+        operation_id="startImport",
+        request=None,
+        responses={
+            202: OpenApiResponse(description="The run is listed once a worker starts it."),
+            **describe_errors(401, 403, 409, 503),
+        },
+    )
+    def post(self, request: Request) -> Response:
+        """Queue an import of the configured feed."""
+        if create_configured_source() is None:
+            raise ConflictError("FEED_BASE_URL is not set.", "feed_not_configured")
+        if is_import_running():
+            raise ConflictError("Another timetable import is running.", "import_in_progress")
+        try:
+            import_feed.apply_async(retry=False)
+        except BrokerError as error:
+            raise ServiceUnavailableError("Redis is unavailable.", "queue_unavailable") from error
+        return Response(status=HTTPStatus.ACCEPTED)

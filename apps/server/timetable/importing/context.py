@@ -14,7 +14,9 @@ class ImportContext:
     dates: Collection[date] | None
     is_sample: bool
     report_progress: Callable[[str], None]
-    row_counts: Counter[str] = field(default_factory=Counter)
+    row_counts: Counter[str] = field(
+        default_factory=lambda: Counter(skippedCharterRuns=0, skippedInvalidRuns=0, skippedStops=0)
+    )
     warnings: set[str] = field(default_factory=set)
 
     def record_skipped_row(self, count_name: str, warning: str) -> None:

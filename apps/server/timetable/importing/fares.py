@@ -1,3 +1,4 @@
+from collections import defaultdict
 from collections.abc import Iterable
 
 from feed.operators import OperatorFeed
@@ -37,20 +38,21 @@ def _read_prices(
     context: ImportContext, feed: OperatorFeed, legs: set[Leg], train_types: TrainTypeRegistry
 ) -> dict[Leg, int]:
     context.report_progress(f"Reading {feed.operator} fares")
+    type_ids = {code: train_type.id for code, train_type in train_types.types_by_code.items()}
+    # A row can price a leg in either fare direction, so the key leaves the direction out.
+    legs_by_key: dict[tuple[str | None, str, str], list[Leg]] = defaultdict(list)
+    for leg in legs:
+        legs_by_key[leg.train_type_id, leg.origin_id, leg.destination_id].append(leg)
+
     prices: dict[Leg, int] = {}
     for row_number, row in enumerate(feed.read_fares(context.source), 1):
         if row_number % PROGRESS_INTERVAL_ROWS == 0:
             context.report_progress(f"Reading {feed.operator} fares ({row_number:,} rows)")
-        train_type = train_types.types_by_code.get(row.type_code)
-        if train_type is None:
-            continue
         origin_id = Station.build_id(feed.operator, row.origin_code)
         destination_id = Station.build_id(feed.operator, row.destination_code)
-        for fare_direction in (0, 1):
-            leg = Leg(train_type.id, fare_direction, origin_id, destination_id)
-            if leg not in legs or row.adult_ntd is None:
-                continue
+        for leg in legs_by_key.get((type_ids.get(row.type_code), origin_id, destination_id), ()):
             # The row for the other way round the island applies only when it is the only row.
-            if fare_direction == row.direction or leg not in prices:
+            is_applicable = row.direction == leg.fare_direction or leg not in prices
+            if is_applicable and row.adult_ntd is not None:
                 prices[leg] = row.adult_ntd
     return prices

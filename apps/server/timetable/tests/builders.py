@@ -1,11 +1,10 @@
 """Creates timetable rows for tests."""
 
-from datetime import date
 from uuid import uuid4
 
+from feed.tests.builders import SERVICE_DATE
+from timetable.defaults import create_default_booking_sites
 from timetable.models import Fare, ServiceDay, Station, StopTime, Train, TrainType
-
-SERVICE_DATE = date(2027, 1, 8)
 
 
 def parse_minutes(time_text):
@@ -52,6 +51,7 @@ def create_train(
     `stops` maps a station id to "08:00" or to ("08:00", "08:02"); "24:10" is past midnight.
     `directions` has one character per stop and defaults to southbound.
     """
+    create_default_booking_sites()
     stations = [create_station(station_id) for station_id in stops]
     train = Train.objects.create(
         content_hash=uuid4().hex,
