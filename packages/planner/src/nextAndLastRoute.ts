@@ -44,6 +44,7 @@ export function findNextRoute(timetable: Timetable, query: RouteQuery): Route | 
  */
 export function findLastRoute(timetable: Timetable, query: RouteQuery): Route | undefined {
   const day = getOperatingDay(getQueryInstant(query));
+  // Seen from the end of the day, no departure is too soon to walk to.
   const endOfDayQuery: RouteQuery = {
     ...query,
     date: toTaiwanDate(day.endAt),

@@ -1,7 +1,14 @@
-import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, toStartOfDay, toTaiwanDate } from './time';
-import type { EpochMs, IsoDate } from './time';
+import {
+  MS_PER_DAY,
+  MS_PER_HOUR,
+  MS_PER_MINUTE,
+  toStartOfDay,
+  toTaiwanDate,
+  type EpochMs,
+  type IsoDate,
+} from './time';
 
-/** The last trains have left by 03:00, and the first holiday trains have not. */
+/** After the last evening trains and before the first morning ones, on holidays too. */
 const OPERATING_DAY_START_MS = 3 * MS_PER_HOUR;
 
 /** Until 03:00 this is the previous calendar date. */

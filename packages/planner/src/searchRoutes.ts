@@ -25,7 +25,7 @@ export interface RoutePage {
   laterWindow: SearchWindow | null;
 }
 
-/** Orders the entries of a window by their claim to one of the list's limited rows. */
+/** Orders a window's entries by priority, for when the limit cuts the list. */
 function prioritizePaths({ bestPaths, nonDominatedPaths }: MainPaths, isForward: boolean): Path[] {
   const entries = listEntries([...bestPaths, ...nonDominatedPaths]);
   // Paging backward, the earliest arrival is at the far end and would leave a gap in the list.

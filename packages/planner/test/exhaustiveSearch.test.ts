@@ -1,51 +1,65 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { createTimetable, MS_PER_HOUR, searchMoreRoutes, searchRoutes, toInstant } from '../src';
-import type { Route, RouteQuery, Snapshot, TimeMode } from '../src';
-import { generateScenario, type Scenario } from './support/arbitraries';
+import {
+  createTimetable,
+  MS_PER_MINUTE,
+  searchMoreRoutes,
+  searchRoutes,
+  type Route,
+  type RouteQuery,
+  type SearchWindow,
+  type Snapshot,
+  type TimeMode,
+} from '../src';
+import { getInitialWindow } from '../src/searchWindow';
+import { generateScenario } from './support/arbitraries';
 import { toSnapshotMinute } from './support/listFeasibleRoutes';
 import { searchExhaustively, type RankedRoute } from './support/searchExhaustively';
 
 const RUN_OPTIONS = { seed: 20270108, numRuns: 100, unbiased: true };
 
 const scenarios = fc.oneof(
-  generateScenario({ trainCount: 60, spreadMinutes: 150 }),
-  generateScenario({ trainCount: 120, spreadMinutes: 600 }),
+  generateScenario({ maxTrainCount: 100, maxStopCount: 2, spreadMinutes: 120 }),
+  generateScenario({ maxTrainCount: 80, maxStopCount: 3, spreadMinutes: 150 }),
+  generateScenario({ maxTrainCount: 60, maxStopCount: 7, spreadMinutes: 150 }),
+  generateScenario({ maxTrainCount: 180, maxStopCount: 5, spreadMinutes: 600 }),
 );
 
-function formatActual(snapshot: Snapshot, routes: Route[]) {
-  return routes.map(({ legs }) =>
+function getActualLists(snapshot: Snapshot, query: RouteQuery, window: SearchWindow) {
+  const formatRoute = ({ legs }: Route) =>
     legs
       .map((leg) => {
         const times = [leg.depAt, leg.arrAt].map((instant) => toSnapshotMinute(snapshot, instant));
-        return [leg.trainNumber, leg.boardId, leg.alightId, ...times, leg.fareNtd].join(' ');
+        return [leg.trainNumber, leg.boardId, leg.alightId, ...times, leg.fareNtd];
       })
-      .join(', '),
-  );
+      .join(' + ');
+  const timetable = createTimetable(snapshot);
+  const page = searchRoutes(timetable, query, window);
+  return {
+    mainList: page.routes.map(formatRoute).sort(),
+    moreRoutes: searchMoreRoutes(timetable, query, page).map(formatRoute),
+  };
 }
 
-function formatExpected(routes: RankedRoute[]) {
-  return routes.map(({ legs }) =>
+function getExpectedLists(snapshot: Snapshot, query: RouteQuery, window: SearchWindow) {
+  const formatRoute = ({ legs }: RankedRoute) =>
     legs
-      .map((leg) =>
-        [leg.trainNumber, leg.boardId, leg.alightId, leg.departure, leg.arrival, leg.fare].join(
-          ' ',
-        ),
-      )
-      .join(', '),
-  );
+      .map((leg) => [
+        leg.trainNumber,
+        leg.boardId,
+        leg.alightId,
+        leg.departure,
+        leg.arrival,
+        leg.fare,
+      ])
+      .join(' + ');
+  const { mainList, moreRoutes } = searchExhaustively(snapshot, query, window);
+  return { mainList: mainList.map(formatRoute).sort(), moreRoutes: moreRoutes.map(formatRoute) };
 }
 
 describe.each<TimeMode>(['departure', 'arrival'])('a search by %s time', (timeMode) => {
-  function assertProperty(check: (scenario: Scenario) => void) {
-    const property = fc.property(scenarios, ({ snapshot, query }) => {
-      check({ snapshot, query: { ...query, timeMode } });
-    });
-    fc.assert(property, RUN_OPTIONS);
-  }
-
-  describe.each<[string, (query: RouteQuery) => Partial<RouteQuery>]>([
+  it.each<[string, (query: RouteQuery) => Partial<RouteQuery>]>([
     ['default options', () => ({})],
     ['Via', ({ viaId }) => ({ viaId })],
     ['one operator', () => ({ modes: ['TRA'] })],
@@ -53,59 +67,34 @@ describe.each<TimeMode>(['departure', 'arrival'])('a search by %s time', (timeMo
     ['extraTransferMinutes', () => ({ extraTransferMinutes: 10 })],
     [
       'earliestDepAt',
-      ({ date, time }) => ({
-        earliestDepAt:
-          toInstant(date, time) + (timeMode === 'arrival' ? -2 : 0.5) * MS_PER_HOUR + 1,
-      }),
+      (query) => ({ earliestDepAt: getInitialWindow(query).startAt + 120.25 * MS_PER_MINUTE }),
     ],
-  ])('with %s', (_, getOverrides) => {
-    function runSearches(scenario: Scenario) {
-      const query = { ...scenario.query, viaId: null, ...getOverrides(scenario.query) };
-      const timetable = createTimetable(scenario.snapshot);
-      const page = searchRoutes(timetable, query);
-      return {
-        mainList: page.routes,
-        moreRoutes: searchMoreRoutes(timetable, query, page),
-        expected: searchExhaustively(scenario.snapshot, query, page.window),
-      };
-    }
+  ])('with %s matches the exhaustive search', (_, getOverrides) => {
+    const property = fc.property(scenarios, ({ snapshot, query: drawnQuery }) => {
+      const baseQuery = { ...drawnQuery, timeMode };
+      const query = { ...baseQuery, viaId: null, ...getOverrides(baseQuery) };
+      const window = getInitialWindow(query);
 
-    it('matches the exhaustive main list', () => {
-      assertProperty((scenario) => {
-        const { mainList, expected } = runSearches(scenario);
-
-        expect(formatActual(scenario.snapshot, mainList).sort()).toEqual(
-          formatExpected(expected.mainList).sort(),
-        );
-      });
+      expect(getActualLists(snapshot, query, window)).toEqual(
+        getExpectedLists(snapshot, query, window),
+      );
     });
-
-    it('matches the exhaustive More routes', () => {
-      assertProperty((scenario) => {
-        const { moreRoutes, expected } = runSearches(scenario);
-
-        expect(formatActual(scenario.snapshot, moreRoutes)).toEqual(
-          formatExpected(expected.moreRoutes),
-        );
-      });
-    });
+    fc.assert(property, RUN_OPTIONS);
   });
 
   it.each(['earlierWindow', 'laterWindow'] as const)(
-    'matches the exhaustive list of its %s',
+    'in its %s matches the exhaustive search',
     (side) => {
-      assertProperty(({ snapshot, query: viaQuery }) => {
-        const query = { ...viaQuery, viaId: null };
-        const timetable = createTimetable(snapshot);
-        const window = searchRoutes(timetable, query)[side];
+      const property = fc.property(scenarios, ({ snapshot, query: drawnQuery }) => {
+        const query = { ...drawnQuery, timeMode, viaId: null };
+        const window = searchRoutes(createTimetable(snapshot), query)[side];
         fc.pre(window !== null);
 
-        const { routes } = searchRoutes(timetable, query, window);
-
-        expect(formatActual(snapshot, routes).sort()).toEqual(
-          formatExpected(searchExhaustively(snapshot, query, window).mainList).sort(),
+        expect(getActualLists(snapshot, query, window)).toEqual(
+          getExpectedLists(snapshot, query, window),
         );
       });
+      fc.assert(property, RUN_OPTIONS);
     },
   );
 });

@@ -126,3 +126,35 @@ describe('explainEmptyResult', () => {
     expect(explainEmptyResult(timetable, query)).toEqual(expected);
   });
 });
+
+describe('a window whose only journey has three transfers', () => {
+  function buildConnections(...hours: number[]) {
+    return hours.map((hour, index) =>
+      buildTrain(`1${index}`, { [`S${index}`]: `${hour}:00`, [`S${index + 1}`]: `${hour}:45` }),
+    );
+  }
+  const directTrain = buildTrain('1', { S0: '05:00', S4: '06:00' });
+  const query = buildQuery({ fromId: 'S0', toId: 'S4' });
+
+  it.each<Partial<RouteQuery>>([
+    { timeMode: 'departure', time: '09:00' },
+    { timeMode: 'arrival', time: '15:00' },
+  ])(
+    'needs too many transfers by $timeMode time, despite a route earlier that day',
+    (overrides) => {
+      const daytimeTimetable = buildTimetable([directTrain, ...buildConnections(10, 11, 12, 13)]);
+
+      expect(explainEmptyResult(daytimeTimetable, { ...query, ...overrides })).toEqual({
+        kind: 'tooManyTransfers',
+      });
+    },
+  );
+
+  it('has no more trains when that journey takes all night', () => {
+    const overnightTimetable = buildTimetable([directTrain, ...buildConnections(23, 25, 27, 29)]);
+
+    expect(explainEmptyResult(overnightTimetable, { ...query, time: '22:00' })).toEqual({
+      kind: 'noMoreTrains',
+    });
+  });
+});

@@ -57,7 +57,6 @@ function addStops(network: Network, run: Run, midnightMinute: number, fareTable:
     };
     stop.group.stops.push(stop);
     if (previous) previous.next = stop;
-    else run.firstStop = stop;
     previous = stop;
   }
 }
@@ -80,15 +79,15 @@ export function buildNetwork(timetable: Timetable, date: IsoDate, timeMode: Time
   const axis = createTimeAxis(date, timeMode);
   const fareTable = buildFareTable(timetable.snapshot.fares, axis.isReversed);
   const groupsByStationIndex = buildGroupsByStationIndex(timetable);
-  const network: Network = { axis, groupsByStationIndex, runs: [], stopCount: 0 };
+  const network: Network = { axis, groupsByStationIndex, stopCount: 0 };
+  let runCount = 0;
 
   for (const dayOffset of SERVICE_DAY_OFFSETS) {
     const serviceDate = addDaysToDate(date, dayOffset);
     const midnightMinute = toAxisMinute(axis, toStartOfDay(serviceDate));
     for (const train of listTrains(timetable, serviceDate)) {
       const trainType = getTrainType(timetable, train.type);
-      const run: Run = { id: network.runs.length, train, trainType, serviceDate, firstStop: null };
-      network.runs.push(run);
+      const run: Run = { id: runCount++, train, trainType, serviceDate };
       addStops(network, run, midnightMinute, fareTable);
     }
   }

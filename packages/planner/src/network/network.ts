@@ -20,7 +20,6 @@ export interface Run {
   train: Train;
   trainType: TrainType;
   serviceDate: IsoDate;
-  firstStop: Stop | null;
 }
 
 /**
@@ -50,6 +49,5 @@ export interface Stop {
 export interface Network {
   axis: TimeAxis;
   groupsByStationIndex: StationGroup[];
-  runs: Run[];
   stopCount: number;
 }

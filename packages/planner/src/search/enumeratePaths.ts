@@ -59,6 +59,7 @@ class PathEnumerator {
         legs.pop();
       }
     }
+    // Backtrack.
     for (let stop = board.next; stop && stop !== alight; stop = stop.next) {
       isVisited[stop.group.id] = false;
     }

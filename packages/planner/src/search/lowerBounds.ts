@@ -25,7 +25,7 @@ function insertByArrival(list: Bound | null, bound: Bound): Bound {
  * ignores the stations that the route has already visited.
  */
 export class LowerBounds {
-  // Each memo is indexed by stop id.
+  // Each memo is indexed by stop id. Bounds are undefined until computed, and null when empty.
   private readonly finalStops: (Stop | undefined)[];
   private readonly oneTrainBounds: (Bound | null | undefined)[];
   private readonly downstreamBounds: (Bound | null | undefined)[];
@@ -117,6 +117,7 @@ export class LowerBounds {
     return bounds;
   }
 
+  /** Keeps the Pareto set: in arrival order, each bound that is cheaper than all before it. */
   private computeTwoTrainBounds(board: Stop): Bound | null {
     if (!this.context.isRunAllowed(board.run)) return null;
 

@@ -34,12 +34,14 @@ function compareTrainNumbers(a: PathLeg, b: PathLeg): number {
   return parseInt(numberA, 10) - parseInt(numberB, 10) || compareStrings(numberA, numberB);
 }
 
+function getShortestGap(path: Path): number {
+  return path.transferCount === 0 ? 0 : Math.min(...listTransferGaps(path));
+}
+
 /** Orders paths with equal summaries; the first one represents them in a list. */
 export function compareEquivalentPaths(a: Path, b: Path): number {
   return (
-    (a.transferCount > 0
-      ? Math.min(...listTransferGaps(b)) - Math.min(...listTransferGaps(a))
-      : 0) ||
+    getShortestGap(b) - getShortestGap(a) ||
     compareLegs(a, b, compareTrainNumbers) ||
     compareLegs(a, b, (legA, legB) => legA.alight.id - legB.alight.id)
   );

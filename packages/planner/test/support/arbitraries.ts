@@ -22,19 +22,22 @@ const STATION_GROUPS = [
 const FARES = [20, 20, 40, 40, 41, 60, 100, 300];
 const RIDE_MINUTES = [4, 5, 8, 10, 10, 20, 45];
 
-export interface Scenario {
+interface Scenario {
   snapshot: Snapshot;
   query: RouteQuery;
 }
 
-export interface NetworkSize {
-  trainCount: number;
+interface NetworkSize {
+  maxTrainCount: number;
+  /** Short trains make routes need transfers. */
+  maxStopCount: number;
   /** Trains start up to this long before or after the query's time. */
   spreadMinutes: number;
 }
 
-function generateStopIds(stationIds: string[]) {
-  const inLineOrder = fc.subarray(stationIds, { minLength: 2 });
+function generateStopIds(stationIds: string[], maxStopCount: number) {
+  const maxLength = Math.min(maxStopCount, stationIds.length);
+  const inLineOrder = fc.subarray(stationIds, { minLength: 2, maxLength });
   return fc.oneof(
     { weight: 4, arbitrary: inLineOrder },
     { weight: 4, arbitrary: inLineOrder.map((ids) => [...ids].reverse()) },
@@ -46,13 +49,14 @@ function generateStopIds(stationIds: string[]) {
   );
 }
 
-function generateTrain(queryMinute: number, spreadMinutes: number): fc.Arbitrary<TrainFixture> {
+function generateTrain(queryMinute: number, size: NetworkSize): fc.Arbitrary<TrainFixture> {
+  const { maxStopCount, spreadMinutes } = size;
   return fc
     .constantFrom('Local', 'Local', 'Tze-Chiang', 'Puyuma', 'HSR')
     .chain((type) =>
       fc.record({
         type: fc.constant(type),
-        stopIds: generateStopIds(type === 'HSR' ? HSR_IDS : TRA_IDS),
+        stopIds: generateStopIds(type === 'HSR' ? HSR_IDS : TRA_IDS, maxStopCount),
         fareDirection: fc.nat(1),
         startOffset: fc.integer({ min: -spreadMinutes, max: spreadMinutes }),
         rideMinutes: fc.constantFrom(...RIDE_MINUTES),
@@ -97,11 +101,10 @@ function assignFares(snapshot: Snapshot, fareIndexes: number[]): Snapshot {
 }
 
 function generateSnapshot(queryMinute: number, size: NetworkSize): fc.Arbitrary<Snapshot> {
-  const { trainCount, spreadMinutes } = size;
   return fc
     .record({
-      trains: fc.array(generateTrain(queryMinute, spreadMinutes), {
-        maxLength: trainCount,
+      trains: fc.array(generateTrain(queryMinute, size), {
+        maxLength: size.maxTrainCount,
         size: 'max',
       }),
       fareIndexes: fc.array(fc.nat(FARES.length), { minLength: 1, maxLength: 40, size: 'max' }),

@@ -1,5 +1,11 @@
-import { MS_PER_MINUTE, toInstant, toTaiwanTime } from '../../src';
-import type { ClockTime, EpochMs, StationPair } from '../../src';
+import {
+  MS_PER_MINUTE,
+  toInstant,
+  toTaiwanTime,
+  type ClockTime,
+  type EpochMs,
+  type StationPair,
+} from '../../src';
 import { buildTrain, DEFAULT_DATE, type TrainFixture } from '../../testing';
 
 export const NEXT_DATE = '2027-01-09';

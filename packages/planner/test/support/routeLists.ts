@@ -1,5 +1,11 @@
-import { searchMoreRoutes, searchRoutes, mergeRoutes } from '../../src';
-import type { Route, RouteQuery, Timetable } from '../../src';
+import {
+  mergeRoutes,
+  searchMoreRoutes,
+  searchRoutes,
+  type Route,
+  type RouteQuery,
+  type Timetable,
+} from '../../src';
 
 /** Each route as its train numbers, such as `'1+2'`. */
 export function toTrainSequences(routes: Route[]): string[] {
