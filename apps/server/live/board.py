@@ -1,7 +1,10 @@
-"""Builds a station's board from the timetable and the live data."""
+"""Builds the body that `LiveBoardSerializer` describes, from the timetable and the live data."""
 
-from dataclasses import dataclass
-from datetime import date, datetime, timedelta
+from collections import defaultdict
+from collections.abc import Iterator
+from datetime import datetime, timedelta
+from operator import itemgetter
+from typing import Any
 
 from django.db.models import F, Q
 
@@ -11,80 +14,79 @@ from live.runs import (
     get_scheduled_instant,
     list_current_service_dates,
 )
-from live.state import load_live_state
+from live.state import LiveState, load_live_state
 from timetable.models import Station, StopTime
 
 WINDOW_DURATION = timedelta(minutes=120)
 
-
-@dataclass(frozen=True)
-class LiveArrival:
-    station_id: str
-    train_number: str
-    train_type_id: str
-    direction: str
-    scheduled_at: datetime
-    delay_minutes: int | None
-    terminus_id: str
-    service_date: date
-    is_cancelled: bool
-    platform: str | None
+JsonObject = dict[str, Any]
 
 
-@dataclass(frozen=True)
-class LiveBoard:
-    arrivals: list[LiveArrival]
-    delays_updated_at: datetime | None
+def build_live_boards(now: datetime) -> dict[str, JsonObject]:
+    """Return the board of every served station, by station id.
+
+    Most of a board's cost is per query, so all boards together cost as much as a few single ones.
+    """
+    state = load_live_state(now)
+    arrivals_by_station_id = defaultdict(list)
+    for arrival in sorted(
+        _build_arrivals(state, now), key=itemgetter("scheduledAt", "trainNumber")
+    ):
+        arrivals_by_station_id[arrival["stationId"]].append(arrival)
+    return {
+        station_id: {
+            "arrivals": arrivals_by_station_id[station_id],
+            "delaysUpdatedAt": state.updated_at,
+        }
+        for station_id in Station.objects.filter(is_served=True).values_list("id", flat=True)
+    }
 
 
-def build_live_board(station: Station, now: datetime) -> LiveBoard:
-    """List the trains that are scheduled to arrive within the window and have not departed."""
+def _build_arrivals(state: LiveState, now: datetime) -> Iterator[JsonObject]:
+    """Yield the stops that are scheduled up to the window's end and that no train has left yet."""
     window_start = now.replace(second=0, microsecond=0)
-    state = load_live_state(now, station)
     longest_delay = timedelta(minutes=max(state.delays.values(), default=0))
     stops = StopTime.objects.filter(
-        _build_time_filter(window_start - longest_delay, window_start + WINDOW_DURATION),
-        station=station,
+        _build_time_filter(window_start - longest_delay, window_start + WINDOW_DURATION, now)
     ).values(
+        "station_id",
         "arrival_minutes",
         "departure_minutes",
         "direction",
         "is_cancelled",
+        operator=F("train__operator"),
         train_number=F("train__number"),
         train_type_id=F("train__train_type_id"),
         terminus_id=F("train__terminus_id"),
         service_date=F("train__service_days__date"),
     )
-
-    arrivals = []
     for stop in stops:
-        key = RunKey(station.operator, stop["train_number"], stop["service_date"])
+        key = RunKey(stop["operator"], stop["train_number"], stop["service_date"])
+        station_id = stop["station_id"]
         delay_minutes = state.delays.get(key)
         expected_departure_minutes = stop["departure_minutes"] + (delay_minutes or 0)
         if get_scheduled_instant(key.service_date, expected_departure_minutes) < window_start:
             continue
-        arrivals.append(
-            LiveArrival(
-                station_id=station.id,
-                train_number=key.train_number,
-                train_type_id=stop["train_type_id"],
-                direction=stop["direction"],
-                scheduled_at=get_scheduled_instant(key.service_date, stop["arrival_minutes"]),
-                delay_minutes=delay_minutes,
-                terminus_id=stop["terminus_id"],
-                service_date=key.service_date,
-                is_cancelled=stop["is_cancelled"] or station.id in state.cancelled_station_ids[key],
-                platform=state.platforms[key].get(station.id),
-            )
-        )
-    arrivals.sort(key=lambda arrival: (arrival.scheduled_at, arrival.train_number))
-    return LiveBoard(arrivals, state.updated_at)
+        scheduled_at = get_scheduled_instant(key.service_date, stop["arrival_minutes"])
+        is_cancelled = stop["is_cancelled"] or station_id in state.get_cancelled_station_ids(key)
+        yield {
+            "stationId": station_id,
+            "trainNumber": key.train_number,
+            "type": stop["train_type_id"],
+            "direction": stop["direction"],
+            "scheduledAt": scheduled_at.isoformat(),
+            "delayMinutes": delay_minutes,
+            "terminusId": stop["terminus_id"],
+            "serviceDate": key.service_date.isoformat(),
+            "isCancelled": is_cancelled,
+            "platform": state.get_platforms(key).get(station_id),
+        }
 
 
-def _build_time_filter(start_at: datetime, end_at: datetime) -> Q:
+def _build_time_filter(start_at: datetime, end_at: datetime, now: datetime) -> Q:
     """Match the stops that depart at or after `start_at` and arrive at or before `end_at`."""
     time_filter = Q()
-    for service_date in list_current_service_dates(start_at):
+    for service_date in list_current_service_dates(now):
         time_filter |= Q(
             train__service_days__date=service_date,
             departure_minutes__gte=get_minutes_after_midnight(service_date, start_at),

@@ -1,5 +1,9 @@
-"""Builds the status of the whole network, so that the app need not name a rider's trains."""
+"""Builds the body that `DelayReportSerializer` describes.
 
+It covers the whole network, so that the app need not name a rider's trains.
+"""
+
+from collections.abc import Set
 from dataclasses import dataclass
 from datetime import datetime
 
@@ -10,51 +14,42 @@ from live.models import ServiceAlert
 from live.runs import RunKey, list_current_service_dates
 from live.state import LiveState, load_live_state
 from timetable.models import StopTime, Train
-
-
-@dataclass(frozen=True)
-class StationPlatform:
-    station_id: str
-    platform: str
+from timetable.snapshot.building import JsonObject
 
 
 @dataclass(frozen=True)
 class Cancellation:
-    station_ids: tuple[str, ...] = ()
+    station_ids: Set[str] = frozenset()
     is_whole_run: bool = False
 
 
-@dataclass(frozen=True)
-class TrainStatus:
-    key: RunKey
-    delay_minutes: int | None
-    cancellation: Cancellation
-    platforms: list[StationPlatform]
-
-
-@dataclass(frozen=True)
-class DelayReport:
-    updated_at: datetime | None
-    trains: list[TrainStatus]
-    alerts: list[ServiceAlert]
-
-
-def build_delay_report(now: datetime) -> DelayReport:
+def build_delay_report(now: datetime) -> JsonObject:
     state = load_live_state(now)
     cancellations = _load_cancellations(state, now)
-    trains = [
-        TrainStatus(
-            key=key,
-            delay_minutes=state.delays.get(key),
-            cancellation=cancellations.get(key, Cancellation()),
-            platforms=[
-                StationPlatform(station_id, platform)
-                for station_id, platform in sorted(state.platforms[key].items())
-            ],
-        )
-        for key in sorted({*state.delays, *state.platforms, *cancellations})
-    ]
-    return DelayReport(state.updated_at, trains, list(ServiceAlert.objects.exclude_stale(now)))
+    alerts = ServiceAlert.objects.exclude_stale(now)
+    return {
+        "updatedAt": state.updated_at,
+        "trains": [
+            _build_train_status(key, state, cancellations.get(key, Cancellation()))
+            for key in sorted({*state.delays, *state.platforms, *cancellations})
+        ],
+        "alerts": list(alerts.values("id", "operator", "severity", "title", "description")),
+    }
+
+
+def _build_train_status(key: RunKey, state: LiveState, cancellation: Cancellation) -> JsonObject:
+    return {
+        "operator": key.operator,
+        "trainNumber": key.train_number,
+        "serviceDate": key.service_date,
+        "delayMinutes": state.delays.get(key),
+        "isCancelled": cancellation.is_whole_run,
+        "cancelledStationIds": sorted(cancellation.station_ids),
+        "platforms": [
+            {"stationId": station_id, "platform": platform}
+            for station_id, platform in sorted(state.get_platforms(key).items())
+        ],
+    }
 
 
 def _load_cancellations(state: LiveState, now: datetime) -> dict[RunKey, Cancellation]:
@@ -76,9 +71,6 @@ def _load_cancellations(state: LiveState, now: datetime) -> dict[RunKey, Cancell
     cancellations = {}
     for operator, number, service_date, station_ids, timetable_cancelled_ids in runs:
         key = RunKey(operator, number, service_date)
-        if cancelled_ids := state.cancelled_station_ids[key].union(timetable_cancelled_ids):
-            cancellations[key] = Cancellation(
-                station_ids=tuple(sorted(cancelled_ids)),
-                is_whole_run=cancelled_ids.issuperset(station_ids),
-            )
+        if cancelled_ids := state.get_cancelled_station_ids(key).union(timetable_cancelled_ids):
+            cancellations[key] = Cancellation(cancelled_ids, cancelled_ids.issuperset(station_ids))
     return cancellations

@@ -1,46 +1,45 @@
 """Reads the stored live data, without what is stale."""
 
-from collections import defaultdict
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import datetime
+
+from django.utils import timezone
 
 from live.models import DelayUpdate, StopStatus, TrainDelay
 from live.runs import RunKey
-from timetable.models import Station
 
 
 @dataclass(frozen=True)
 class LiveState:
     updated_at: datetime | None
     delays: dict[RunKey, int]
-    cancelled_station_ids: defaultdict[RunKey, set[str]]
-    platforms: defaultdict[RunKey, dict[str, str]]
-    """Each run's platforms, by station id."""
+    cancelled_station_ids: dict[RunKey, set[str]] = field(default_factory=dict)
+    # The inner keys are station ids.
+    platforms: dict[RunKey, dict[str, str]] = field(default_factory=dict)
+
+    def get_cancelled_station_ids(self, key: RunKey) -> set[str]:
+        return self.cancelled_station_ids.get(key, set())
+
+    def get_platforms(self, key: RunKey) -> dict[str, str]:
+        return self.platforms.get(key, {})
 
 
-def load_live_state(now: datetime, station: Station | None = None) -> LiveState:
-    """Return the delays of all runs, with the stop statuses at `station` or at every station."""
-    updated_at = DelayUpdate.objects.exclude_stale(now).values_list("updated_at", flat=True).first()
-    delays = _load_delays(now) if updated_at else {}
-    state = LiveState(updated_at, delays, defaultdict(set), defaultdict(dict))
-
-    statuses = StopStatus.objects.exclude_stale(now)
-    if station is not None:
-        statuses = statuses.filter(station_id=station.id)
-    for status in statuses:
+def load_live_state(now: datetime) -> LiveState:
+    if update := DelayUpdate.objects.exclude_stale(now).first():
+        state = LiveState(timezone.localtime(update.updated_at), _load_delays(now))
+    else:
+        state = LiveState(updated_at=None, delays={})
+    for status in StopStatus.objects.exclude_stale(now):
         key = RunKey(status.operator, status.train_number, status.service_date)
         if status.is_cancelled:
-            state.cancelled_station_ids[key].add(status.station_id)
+            state.cancelled_station_ids.setdefault(key, set()).add(status.station_id)
         if status.platform:
-            state.platforms[key][status.station_id] = status.platform
+            state.platforms.setdefault(key, {})[status.station_id] = status.platform
     return state
 
 
 def _load_delays(now: datetime) -> dict[RunKey, int]:
-    rows = TrainDelay.objects.exclude_stale(now).values_list(
-        "operator", "train_number", "service_date", "delay_minutes"
-    )
     return {
-        RunKey(operator, train_number, service_date): delay_minutes
-        for operator, train_number, service_date, delay_minutes in rows
+        RunKey(delay.operator, delay.train_number, delay.service_date): delay.delay_minutes
+        for delay in TrainDelay.objects.exclude_stale(now)
     }

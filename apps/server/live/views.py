@@ -66,8 +66,7 @@ class HealthView(PublicView):
     )
     def get(self, request: Request) -> Response:
         """Return the state of the database and the age of the timetable and of the delays."""
-        health = check_health(timezone.now())
-        return Response(HealthSerializer(health).data, headers=NO_STORE_HEADERS)
+        return Response(check_health(timezone.now()), headers=NO_STORE_HEADERS)
 
 
 def _create_response(body: bytes) -> HttpResponse:

@@ -93,7 +93,7 @@ CACHES: dict[str, dict[str, object]] = {
         "BACKEND": "django.core.cache.backends.locmem.LocMemCache",
         "OPTIONS": {"MAX_ENTRIES": 50_000},
     },
-    "live": {"BACKEND": "django.core.cache.backends.dummy.DummyCache"},
+    "results": {"BACKEND": "django.core.cache.backends.dummy.DummyCache"},
 }
 
 # A carrier puts thousands of phones behind one address, and an open board polls once a minute.

@@ -22,11 +22,10 @@ CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 # The feed's quota is per account, so all worker processes count their requests together.
 FEED_RATE_LIMIT_STORAGE_URL = CELERY_BROKER_URL
 
-CACHES["live"] = {
+CACHES["results"] = {
     "BACKEND": "django.core.cache.backends.locmem.LocMemCache",
-    "LOCATION": "live",
+    "LOCATION": "results",
     "TIMEOUT": 10,
-    "OPTIONS": {"MAX_ENTRIES": 1000},
 }
 
 MIDDLEWARE.insert(

@@ -3,6 +3,9 @@
 import os
 import subprocess
 import sys
+from collections.abc import Iterator
+from contextlib import contextmanager
+from typing import Any
 from urllib.parse import urlencode
 
 from django.conf import settings
@@ -16,7 +19,7 @@ REQUIRED_VARIABLES = {
 }
 
 
-def build_production_environment(**variables):
+def build_production_environment(**variables: str | None) -> dict[str, str]:
     """Return a minimal deployment's environment. A variable that is None is left out."""
     libpq_variables = {name: value for name, value in os.environ.items() if name.startswith("PG")}
     environment = {
@@ -28,17 +31,14 @@ def build_production_environment(**variables):
     return {name: value for name, value in environment.items() if value is not None}
 
 
-def build_test_database_url():
+def build_test_database_url() -> str:
     database = connection.settings_dict
-    parameters = {
-        name.lower(): database[name]
-        for name in ("HOST", "PORT", "USER", "PASSWORD")
-        if database[name]
-    }
-    return f"postgres:///{database['NAME']}?{urlencode(parameters)}"
+    names = ("HOST", "PORT", "USER", "PASSWORD")
+    parameters = {name.lower(): database[name] for name in names if database[name]}
+    return f"postgres:///{database['NAME']}?{urlencode(database['OPTIONS'] | parameters)}"
 
 
-def run_management_command(*arguments, **variables):
+def run_management_command(*arguments: str, **variables: str) -> subprocess.CompletedProcess[str]:
     return subprocess.run(
         [sys.executable, "manage.py", *arguments],
         cwd=settings.BASE_DIR,
@@ -47,3 +47,12 @@ def run_management_command(*arguments, **variables):
         text=True,
         check=False,
     )
+
+
+@contextmanager
+def run_process(command: list[str], **options: Any) -> Iterator[None]:
+    with subprocess.Popen(command, cwd=settings.BASE_DIR, **options) as process:
+        try:
+            yield
+        finally:
+            process.terminate()

@@ -63,16 +63,17 @@ class TestCache:
     @pytest.fixture(autouse=True)
     def fill_cache(self, settings, get_json):
         backend = "django.core.cache.backends.locmem.LocMemCache"
-        settings.CACHES = {**settings.CACHES, "live": {"BACKEND": backend, "TIMEOUT": 10}}
-        caches["live"].clear()
+        settings.CACHES = {**settings.CACHES, "results": {"BACKEND": backend, "TIMEOUT": 10}}
+        caches["results"].clear()
         create_train("101", {"TRA-1000": "10:30", "TRA-1020": "10:40"})
         get_json("/live", stationId="TRA-1000")
 
-    def test_repeated_request_makes_no_query(self, client, django_assert_num_queries):
+    @pytest.mark.parametrize("station_id", ["TRA-1000", "TRA-1020", "TRA-9999"])
+    def test_next_request_makes_no_query(self, client, django_assert_num_queries, station_id):
         with django_assert_num_queries(0):
-            client.get("/live?stationId=TRA-1000")
+            client.get("/live", {"stationId": station_id})
 
-    def test_each_station_has_its_own_entry(self, get_column):
+    def test_each_station_has_its_own_board(self, get_column):
         assert get_column("stationId", "TRA-1020") == ["TRA-1020"]
 
     def test_entry_expires(self, get_column, set_clock, report_delays):

@@ -1,6 +1,5 @@
 """Runs the polls on a real Celery worker and Redis server, under the production settings."""
 
-import subprocess
 import sys
 import threading
 from contextlib import contextmanager
@@ -11,7 +10,11 @@ import tenacity
 from celery import Celery
 from django.utils import timezone
 
-from config.tests.production import build_production_environment, build_test_database_url
+from config.tests.production import (
+    build_production_environment,
+    build_test_database_url,
+    run_process,
+)
 from dev.stand_in_feed.api import CLIENT_ID, CLIENT_SECRET
 from dev.stand_in_feed.server import StandInFeedServer
 from feed.tests.live_feed import LiveFeed, build_delay_row
@@ -26,17 +29,8 @@ retry_until_timeout = tenacity.retry(
 
 
 @contextmanager
-def run_process(*arguments, **options):
-    with subprocess.Popen(arguments, **options) as process:
-        try:
-            yield
-        finally:
-            process.terminate()
-
-
-@contextmanager
 def run_redis(port):
-    with run_process("redis-server", "--bind", "127.0.0.1", "--port", str(port), "--save", ""):
+    with run_process(["redis-server", "--bind", "127.0.0.1", "--port", str(port), "--save", ""]):
         retry_until_timeout(redis.Redis("127.0.0.1", port).ping)()
         yield
 
@@ -60,7 +54,7 @@ def feed_server():
 
 
 @pytest.fixture(autouse=True)
-def run_worker(transactional_db, settings, tmp_path, redis_url, feed_server):
+def run_worker(transactional_db, tmp_path, redis_url, feed_server):
     environment = build_production_environment(
         DATABASE_URL=build_test_database_url(),
         REDIS_URL=redis_url,
@@ -71,7 +65,7 @@ def run_worker(transactional_db, settings, tmp_path, redis_url, feed_server):
         FEED_CACHE_DIRECTORY=str(tmp_path),
     )
     command = [sys.executable, "-m", "celery", "--app=config", "worker", "--concurrency=1"]
-    with run_process(*command, cwd=settings.BASE_DIR, env=environment):
+    with run_process(command, env=environment):
         yield
 
 
