@@ -57,7 +57,7 @@ class HttpSource:
             retry=tenacity.retry_if_exception_type(TransientFeedError),
             wait=_get_retry_delay,
             stop=self._should_stop_retrying,
-            before_sleep=tenacity.before_sleep_log(logger, logging.WARNING),
+            before_sleep=_log_retry,
             sleep=sleep,
             reraise=True,
         )
@@ -70,7 +70,7 @@ class HttpSource:
         # The feed requires a literal "$", which httpx would encode in `params`.
         url = f"{self._options.base_url.rstrip('/')}{path}?$format=JSON"
         try:
-            self._call_with_retries(self._update_cache, url)
+            self._call_with_retries(self._update_cache, url=url)
             body = self._response_cache.open_body(url)
         except FeedError as error:
             raise FeedError(f"{path}: {error}") from error
@@ -131,9 +131,18 @@ class HttpSource:
         )
 
 
+def _get_error(state: tenacity.RetryCallState) -> BaseException | None:
+    return state.outcome.exception() if state.outcome else None
+
+
+def _log_retry(state: tenacity.RetryCallState) -> None:
+    path = httpx.URL(state.kwargs["url"]).path
+    logger.warning("%s: %s; retrying in %g s", path, _get_error(state), state.upcoming_sleep)
+
+
 def _get_retry_delay(state: tenacity.RetryCallState) -> float:
     """Return the response's Retry-After, or else 1, 4, 16 and then 60 seconds."""
-    error = state.outcome.exception() if state.outcome else None
+    error = _get_error(state)
     if isinstance(error, TransientFeedError) and error.retry_after_seconds is not None:
         return error.retry_after_seconds
     return tenacity.wait_exponential(exp_base=4, max=60)(state)

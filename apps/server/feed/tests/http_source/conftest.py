@@ -11,7 +11,8 @@ from feed import paths
 from feed.http_rate_limit import RateLimiter
 from feed.http_source import HttpOptions, HttpSource
 from feed.http_token import ClientCredentials
-from feed.tests.http_source.files import STATIONS_BODY, InMemorySource
+from feed.tests.builders import MemorySource
+from feed.tests.http_source.files import STATIONS_BODY
 
 
 @pytest.fixture
@@ -21,7 +22,7 @@ def feed_files():
 
 @pytest.fixture
 def feed_server(feed_files):
-    with StandInFeedServer(InMemorySource(feed_files)) as server:
+    with StandInFeedServer(MemorySource(feed_files)) as server:
         threading.Thread(target=server.serve_forever, kwargs={"poll_interval": 0.005}).start()
         yield server
         server.shutdown()

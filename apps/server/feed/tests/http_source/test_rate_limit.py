@@ -1,6 +1,9 @@
+import socket
+
 import pytest
 
 from dev.stand_in_feed.server import Fault, Switches
+from feed.errors import FeedError
 from feed.http_rate_limit import RateLimiter
 from feed.tests.http_source.files import read_file
 
@@ -43,3 +46,13 @@ def test_retries_count_against_the_quota(create_source, feed_server, limiter, wa
     read_file(create_source(rate_limiter=limiter))
 
     assert waits_seconds == [60]
+
+
+def test_names_the_setting_when_redis_is_unreachable():
+    # A bound socket that does not listen refuses connections.
+    with socket.socket() as closed_port:
+        closed_port.bind(("127.0.0.1", 0))
+        limiter = RateLimiter("2/minute", f"redis://127.0.0.1:{closed_port.getsockname()[1]}")
+
+        with pytest.raises(FeedError, match="check REDIS_URL"):
+            limiter.acquire_permit()
