@@ -25,16 +25,28 @@ def refresh_live_data(source: FeedSource) -> None:
             logger.warning("%s failed: %s", refresh.__name__, error)
 
 
-def run_refresh_loop(live_source: FeedSource, report_progress: Callable[[str], None]) -> None:
-    timetable_date = timezone.localdate()
-    while True:
-        time.sleep(REFRESH_INTERVAL_SECONDS)
-        try:
-            refresh_live_data(live_source)
-            if timezone.localdate() != timetable_date:
-                update_timetable(report_progress)
-                timetable_date = timezone.localdate()
-        except Exception:
-            logger.exception("The refresh failed; retrying in %s s", REFRESH_INTERVAL_SECONDS)
-        finally:
-            connections.close_all()
+class Refresher:
+    """Refreshes the live data, and the timetable when the date has changed."""
+
+    def __init__(self, live_source: FeedSource, report_progress: Callable[[str], None]) -> None:
+        self._live_source = live_source
+        self._report_progress = report_progress
+        self._timetable_date = timezone.localdate()
+
+    def refresh_once(self) -> None:
+        refresh_live_data(self._live_source)
+        today = timezone.localdate()
+        if today != self._timetable_date:
+            update_timetable(self._report_progress)
+            self._timetable_date = today
+
+    def refresh_forever(self) -> None:
+        while True:
+            time.sleep(REFRESH_INTERVAL_SECONDS)
+            try:
+                self.refresh_once()
+            except Exception:
+                logger.exception("The refresh failed; retrying in %s s", REFRESH_INTERVAL_SECONDS)
+            finally:
+                # The next refresh reconnects, also after a restart of PostgreSQL.
+                connections.close_all()

@@ -7,7 +7,7 @@ from dev.replay import ReplaySource, find_recorded_date
 from feed import paths
 from feed.errors import FeedError
 from feed.operators import HSR_FEED, TRA_FEED
-from feed.source import DirectorySource
+from feed.tests.builders import MemorySource
 
 RECORDED_FRIDAY = date(2026, 10, 2)
 RECORDED_SATURDAY = date(2026, 10, 3)
@@ -15,17 +15,13 @@ SECOND_RECORDED_FRIDAY = date(2026, 10, 9)
 RECORDED_DATES = [RECORDED_FRIDAY, RECORDED_SATURDAY, SECOND_RECORDED_FRIDAY]
 
 
-def create_replay(directory, recorded_dates):
+def create_replay(recorded_dates):
     """Each file of the recording, except the date lists, contains its own path."""
     documents = {paths.TRA_STATIONS: paths.TRA_STATIONS}
     for feed in (TRA_FEED, HSR_FEED):
         documents[feed.dates_path] = {"TrainDates": [str(day) for day in recorded_dates]}
         documents |= {path: path for path in map(feed.get_timetable_path, recorded_dates)}
-    for path, document in documents.items():
-        file_path = directory / f"{path.lstrip('/')}.json"
-        file_path.parent.mkdir(parents=True, exist_ok=True)
-        file_path.write_text(json.dumps(document))
-    return ReplaySource(DirectorySource(directory))
+    return ReplaySource(MemorySource(documents))
 
 
 def read_json(source, path):
@@ -50,27 +46,27 @@ def test_another_date_maps_to_the_nearest_with_its_weekday(service_date, expecte
     assert find_recorded_date(service_date, RECORDED_DATES) == expected_date
 
 
-def test_lists_the_current_dates_whose_weekday_is_recorded(tmp_path):
-    replay = create_replay(tmp_path, [RECORDED_SATURDAY])
+def test_lists_the_current_dates_whose_weekday_is_recorded():
+    replay = create_replay([RECORDED_SATURDAY])
 
     assert TRA_FEED.read_dates(replay) == [date(2027, 1, day) for day in (9, 16, 23, 30)]
 
 
 @pytest.mark.parametrize("feed", [TRA_FEED, HSR_FEED])
-def test_serves_the_recorded_timetable_under_the_current_date(tmp_path, feed):
-    replay = create_replay(tmp_path, RECORDED_DATES)
+def test_serves_the_recorded_timetable_under_the_current_date(feed):
+    replay = create_replay(RECORDED_DATES)
 
     content = read_json(replay, feed.get_timetable_path(date(2027, 1, 9)))
 
     assert content == feed.get_timetable_path(RECORDED_SATURDAY)
 
 
-def test_serves_undated_files_unchanged(tmp_path):
-    replay = create_replay(tmp_path, RECORDED_DATES)
+def test_serves_undated_files_unchanged():
+    replay = create_replay(RECORDED_DATES)
 
     assert read_json(replay, paths.TRA_STATIONS) == paths.TRA_STATIONS
 
 
-def test_rejects_a_recording_without_dates(tmp_path):
+def test_rejects_a_recording_without_dates():
     with pytest.raises(FeedError, match="lists no date"):
-        TRA_FEED.read_dates(create_replay(tmp_path, []))
+        TRA_FEED.read_dates(create_replay([]))

@@ -9,7 +9,7 @@ from dev.clock import apply_frozen_time
 from dev.database import prepare_database
 from dev.live_simulation.source import SimulatedLiveSource
 from dev.ports import check_port_available
-from dev.refreshing import refresh_live_data, run_refresh_loop
+from dev.refreshing import Refresher
 from dev.timetable_loading import create_timetable_source, load_timetable, update_timetable
 from feed.errors import FeedError
 from feed.http_source import create_configured_source
@@ -59,10 +59,9 @@ class Command(BaseCommand):
             raise CommandError(f"Cannot load the timetable: {error}") from error
 
     def _start_refreshing(self, live_source: FeedSource) -> None:
-        refresh_live_data(live_source)
-        threading.Thread(
-            target=run_refresh_loop, args=(live_source, self._report_progress), daemon=True
-        ).start()
+        refresher = Refresher(live_source, self._report_progress)
+        refresher.refresh_once()
+        threading.Thread(target=refresher.refresh_forever, daemon=True).start()
 
     def _report_progress(self, message: str) -> None:
         self.stdout.write(message)
