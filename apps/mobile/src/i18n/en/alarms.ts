@@ -1,0 +1,30 @@
+export const alarms = {
+  title: 'Stop alarm',
+  arrival: '{{train}} reaches {{station}} at {{time}}',
+  leadTime: 'Lead time',
+  minutesBefore_one: 'minute before arrival',
+  minutesBefore_other: 'minutes before arrival',
+  set: 'Set alarm for {{time}}',
+  confirmation: 'Alarm set for {{time}}',
+  none: 'No alarm set',
+  status: {
+    off: 'Alarm',
+    set: 'Alarm at {{time}}',
+    atRisk: 'Alarm may not ring',
+    fired: 'Rang at {{time}}',
+  },
+  tooLate: 'Too late to set this alarm',
+  limitReached: 'Your phone can’t hold more alarms. Switch another one off first.',
+  notificationsDenied: {
+    title: 'Notifications are off',
+    message: 'Allow Twinrail to send notifications with sound, or the alarm can’t wake you.',
+  },
+  exactAlarmsDenied: {
+    title: 'Alarms could ring late',
+    message: 'Allow “Alarms & reminders”, or Android may ring up to an hour late.',
+  },
+  soundHint: 'Turn off silent mode to hear it.',
+  testSound: 'Test sound',
+  testBody: 'This is how your alarm will sound.',
+  notificationTitle: 'Get off at {{station}} at {{time}}',
+};

@@ -1,0 +1,40 @@
+export const plan = {
+  label: {
+    from: 'From',
+    to: 'To',
+    via: 'Via',
+  },
+  prompt: {
+    from: 'Where from?',
+    to: 'Where to?',
+    via: 'Change trains where?',
+  },
+  swap: 'Swap From and To',
+  addVia: 'Add a via station',
+  removeVia: 'Remove the via station',
+  timeMode: {
+    label: 'Time applies to',
+    departure: 'Depart at',
+    arrival: 'Arrive by',
+  },
+  date: 'Date',
+  time: 'Time',
+  todayDate: 'Today, {{date}}',
+  now: 'Now',
+  leaveNow: 'Leave now',
+  search: 'Search',
+  error: {
+    fromMissing: 'Choose where you’re leaving from.',
+    toMissing: 'Choose where you’re going.',
+    sameStation: 'From and To are the same station, or a short walk apart.',
+    viaMatchesEndpoint: 'Via must differ from both From and To.',
+    unknownStation: 'A station in this search no longer exists.',
+    arrivalInPast: 'That arrival time has already passed.',
+  },
+  pinned: {
+    title: 'Pinned routes',
+    hint: 'Pin a search in History to see its next train here.',
+    searching: 'Finding the next train…',
+    noRoute: 'No train in the next 24 hours',
+  },
+};

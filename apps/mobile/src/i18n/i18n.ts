@@ -1,0 +1,27 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import '@formatjs/intl-locale/polyfill.js';
+import '@formatjs/intl-pluralrules/polyfill.js';
+import '@formatjs/intl-pluralrules/locale-data/en.js';
+import '@formatjs/intl-pluralrules/locale-data/zh.js';
+
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import * as en from './en';
+import * as zhHant from './zh-Hant';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: 'zh-Hant',
+  fallbackLng: 'en',
+  resources: { 'zh-Hant': { translation: zhHant }, en: { translation: en } },
+  // React Native renders strings as text, so HTML escaping would only garble them.
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,25 @@
+export const bookings = {
+  code: '訂位代號',
+  copy: '複製',
+  copyNamed: '複製代號 {{code}}',
+  copied: '已複製代號',
+  copyFailed: '無法複製代號',
+  menu: '{{code}} 的更多操作',
+  add: '新增訂票紀錄',
+  edit: '編輯訂票紀錄',
+  markCancelled: '標示為已取消',
+  markCancelledHint: '僅供紀錄，退票仍須向鐵路公司辦理。',
+  restore: '恢復這筆訂票',
+  deleted: '已刪除紀錄',
+  earlier: '過去的紀錄',
+  ticketCount_other: '{{count}} 張',
+  state: {
+    active: '有效',
+    travelled: '已搭乘',
+    cancelled: '已取消',
+  },
+  empty: {
+    title: '還沒有訂票紀錄',
+    message: '訂票後把訂位代號存起來，取票時打開就能看到。',
+  },
+};

@@ -1,0 +1,40 @@
+export const plan = {
+  label: {
+    from: '出發站',
+    to: '抵達站',
+    via: '轉乘站',
+  },
+  prompt: {
+    from: '從哪裡出發？',
+    to: '要去哪裡？',
+    via: '在哪裡轉乘？',
+  },
+  swap: '對調出發站與抵達站',
+  addVia: '指定轉乘站',
+  removeVia: '移除轉乘站',
+  timeMode: {
+    label: '時間類型',
+    departure: '出發時間',
+    arrival: '抵達時間',
+  },
+  date: '日期',
+  time: '時間',
+  todayDate: '今天 {{date}}',
+  now: '現在',
+  leaveNow: '改為現在出發',
+  search: '查詢路線',
+  error: {
+    fromMissing: '請選擇出發站。',
+    toMissing: '請選擇抵達站。',
+    sameStation: '出發站和抵達站相同，或步行即可到達。',
+    viaMatchesEndpoint: '轉乘站不能和出發站或抵達站相同。',
+    unknownStation: '這筆查詢中有車站已不存在。',
+    arrivalInPast: '這個抵達時間已經過了。',
+  },
+  pinned: {
+    title: '常用路線',
+    hint: '在歷史紀錄釘選路線，這裡就會顯示下一班車。',
+    searching: '正在查詢下一班車…',
+    noRoute: '24 小時內沒有班次',
+  },
+};

@@ -1,0 +1,24 @@
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { COLORS, type Colors, type ColorScheme } from './colors';
+
+export const ColorSchemeContext = createContext<ColorScheme>('light');
+
+export function useTheme(): { scheme: ColorScheme; colors: Colors } {
+  const scheme = use(ColorSchemeContext);
+  return { scheme, colors: COLORS[scheme] };
+}
+
+/** Builds one style sheet per colour scheme and returns the hook that selects the current one. */
+export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (colors: Colors) => Styles,
+): () => Styles {
+  const styleSheets = {
+    light: StyleSheet.create(buildStyles(COLORS.light)),
+    dark: StyleSheet.create(buildStyles(COLORS.dark)),
+  };
+  return function useStyles() {
+    return styleSheets[useTheme().scheme];
+  };
+}
