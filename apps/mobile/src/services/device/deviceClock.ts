@@ -1,0 +1,6 @@
+import type { Clock } from '../services';
+
+export const deviceClock: Clock = {
+  now: () => Date.now(),
+  getUtcOffsetMinutes: (instant) => -new Date(instant).getTimezoneOffset(),
+};
