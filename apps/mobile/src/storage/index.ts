@@ -1,0 +1,3 @@
+export * from './createRecordStore';
+export * from './createValueStore';
+export * from './storedFormat';
