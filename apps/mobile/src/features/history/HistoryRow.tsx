@@ -1,0 +1,86 @@
+import { findQueryError } from '@twinrail/planner';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Pin from 'lucide-react-native/icons/pin';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import {
+  IconButton,
+  reportWrite,
+  Row,
+  showToast,
+  SwipeToDelete,
+  Text,
+  Touchable,
+  useDeleteAction,
+} from '../../components';
+import { joinDetails, useLocale } from '../../i18n';
+import { useNow } from '../../services';
+import { SPACING } from '../../theme';
+import { getStationIds } from '../results/createQuery';
+import { useRunSearch } from '../results/useRunSearch';
+import { useTimetable } from '../timetable/timetableStore';
+import { describeUsage } from './describeUsage';
+import { reverseSearch, type HistoryEntry, type Search } from './historyEntry';
+import { deleteHistoryEntries, setEntryPinned } from './historyStore';
+
+export const HistoryRow = memo(function HistoryRow({ entry }: { entry: HistoryEntry }): ReactNode {
+  const locale = useLocale();
+  const { t, formatEndpoints, formatModes, formatStation } = locale;
+  const now = useNow();
+  const timetable = useTimetable();
+  const runSearch = useRunSearch();
+
+  const name = formatEndpoints(entry.from, entry.to);
+  const error = timetable && findQueryError(timetable, getStationIds(entry));
+  const errorMessage = error && t(`plan.error.${error}`);
+  const details = joinDetails(
+    entry.via && t('rail.via', { station: formatStation(entry.via) }),
+    formatModes(entry.modes),
+    describeUsage(locale, entry, now),
+  );
+
+  function rerunSearch(search: Search): void {
+    if (errorMessage) showToast('error', errorMessage);
+    else runSearch(search);
+  }
+
+  function deleteEntry(): void {
+    void reportWrite(deleteHistoryEntries([entry]));
+  }
+
+  const deleteAction = useDeleteAction(deleteEntry);
+
+  return (
+    <SwipeToDelete name={name} onDelete={deleteEntry}>
+      <Row gap={0} style={styles.row}>
+        <Touchable {...deleteAction} onPress={() => rerunSearch(entry)} style={styles.summary}>
+          <Text variant="name" color={error ? 'textMuted' : 'text'}>
+            {name}
+          </Text>
+          <Text variant="secondary" color={error ? 'danger' : 'textMuted'}>
+            {errorMessage ?? details}
+          </Text>
+        </Touchable>
+        <IconButton
+          icon={ArrowLeftRight}
+          color="textMuted"
+          label={t('history.searchReversed', { name: formatEndpoints(entry.to, entry.from) })}
+          onPress={() => rerunSearch(reverseSearch(entry))}
+        />
+        <IconButton
+          icon={Pin}
+          color={entry.pinned ? 'highSpeed' : 'textMuted'}
+          isFilled={entry.pinned}
+          label={t(entry.pinned ? 'history.unpin' : 'history.pin', { name })}
+          onPress={() => void reportWrite(setEntryPinned(entry, !entry.pinned))}
+        />
+      </Row>
+    </SwipeToDelete>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingRight: SPACING.xs },
+  summary: { flex: 1, paddingLeft: SPACING.lg, paddingVertical: SPACING.md },
+});

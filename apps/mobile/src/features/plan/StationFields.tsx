@@ -1,0 +1,89 @@
+import * as Haptics from 'expo-haptics';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Plus from 'lucide-react-native/icons/plus';
+import Shuffle from 'lucide-react-native/icons/shuffle';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button, Column, DashedLine, Divider, Icon, IconButton, Row } from '../../components';
+import { summarizeStation } from '../../domain/station';
+import { useLocale } from '../../i18n';
+import { SPACING } from '../../theme';
+import { StationPicker } from '../stations/StationPicker';
+import { updatePlanStations, type PlanStations, type StationRole } from './planStore';
+import { StationButton } from './StationButton';
+
+export function StationFields({
+  stations: { from, to, via },
+}: {
+  stations: PlanStations;
+}): ReactNode {
+  const { t } = useLocale();
+  const [pickerRole, setPickerRole] = useState<StationRole | null>(null);
+
+  function swapStations(): void {
+    void Haptics.selectionAsync();
+    updatePlanStations({ from: to, to: from });
+  }
+
+  return (
+    <Column style={styles.fields}>
+      <Row gap="md">
+        <Column gap="xs" align="center" style={styles.markers}>
+          <Icon icon={CircleDot} color="primary" />
+          <DashedLine isVertical />
+          <Icon icon={MapPin} color="highSpeed" />
+        </Column>
+        <Column fill>
+          <StationButton stationRole="from" station={from} onPress={setPickerRole} />
+          <Divider />
+          <StationButton stationRole="to" station={to} onPress={setPickerRole} />
+        </Column>
+        <IconButton isOutlined icon={ArrowUpDown} label={t('plan.swap')} onPress={swapStations} />
+      </Row>
+
+      {via ? (
+        <Row gap="md">
+          <Icon icon={Shuffle} />
+          <Column fill>
+            <Divider />
+            <StationButton stationRole="via" station={via} onPress={setPickerRole} />
+          </Column>
+          <IconButton
+            icon={X}
+            color="textMuted"
+            label={t('plan.removeVia')}
+            onPress={() => updatePlanStations({ via: null })}
+          />
+        </Row>
+      ) : (
+        <Button
+          variant="plain"
+          size="compact"
+          icon={Plus}
+          label={t('plan.addVia')}
+          onPress={() => setPickerRole('via')}
+          style={styles.addVia}
+        />
+      )}
+
+      {pickerRole && (
+        <StationPicker
+          title={t(`plan.prompt.${pickerRole}`)}
+          onSelect={(station) => updatePlanStations({ [pickerRole]: summarizeStation(station) })}
+          onClose={() => setPickerRole(null)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The buttons' touch padding overlaps the card's.
+  fields: { marginTop: -SPACING.sm, marginBottom: -SPACING.xs },
+  markers: { alignSelf: 'stretch', paddingTop: 33, paddingBottom: 15 },
+  addVia: { alignSelf: 'flex-start', gap: 14, paddingLeft: 1 },
+});
