@@ -1,0 +1,71 @@
+import { countMinutesBetween, type EpochMs } from '@twinrail/planner';
+
+import { getAlightStop, getBoardStop, type Journey, type JourneyLeg } from '../../domain/journey';
+import {
+  getLegStatus,
+  isConnectionTooShort,
+  type DelayIndex,
+  type LegStatus,
+} from '../delays/delayIndex';
+
+export type LegProblem = 'removed' | 'cancelled' | 'connectionAtRisk';
+
+/** A leg with what is known of it now. */
+export interface TrackedLeg {
+  leg: JourneyLeg;
+  status: LegStatus;
+  /** From the previous leg's expected arrival to this leg's expected departure. Null on the first. */
+  expectedGapMinutes: number | null;
+  problem: LegProblem | null;
+}
+
+export interface JourneyPosition {
+  legIndex: number;
+  phase: 'waiting' | 'riding';
+}
+
+function getStatus(delays: DelayIndex, leg: JourneyLeg): LegStatus {
+  const status = getLegStatus(delays, leg);
+  const isCancelled = [status, getBoardStop(leg), getAlightStop(leg)].some(
+    (part) => part.isCancelled,
+  );
+  return { ...status, isCancelled };
+}
+
+function findProblem(
+  leg: JourneyLeg,
+  status: LegStatus,
+  previousStatus: LegStatus | undefined,
+): LegProblem | null {
+  if (leg.timetableChange?.isRemoved) return 'removed';
+  if (status.isCancelled) return 'cancelled';
+  const isAtRisk = previousStatus && isConnectionTooShort(previousStatus, status, leg.walkMinutes);
+  return isAtRisk ? 'connectionAtRisk' : null;
+}
+
+export function trackJourney({ legs }: Journey, delays: DelayIndex): TrackedLeg[] {
+  return legs.map((leg, index) => {
+    const status = getStatus(delays, leg);
+    const previousLeg = legs[index - 1];
+    const previousStatus = previousLeg && getStatus(delays, previousLeg);
+    const expectedGapMinutes = previousStatus
+      ? countMinutesBetween(previousStatus.expectedArrAt, status.expectedDepAt)
+      : null;
+    return {
+      leg,
+      status,
+      expectedGapMinutes,
+      problem: findProblem(leg, status, previousStatus),
+    };
+  });
+}
+
+/** The leg that the rider is on or boards next, by expected times. Null after the last arrival. */
+export function findPosition(
+  trackedLegs: readonly TrackedLeg[],
+  now: EpochMs,
+): JourneyPosition | null {
+  const legIndex = trackedLegs.findIndex(({ status }) => status.expectedArrAt > now);
+  const status = trackedLegs[legIndex]?.status;
+  return status ? { legIndex, phase: status.expectedDepAt <= now ? 'riding' : 'waiting' } : null;
+}
