@@ -1,0 +1,61 @@
+import type { Direction, Station, Timetable } from '@twinrail/planner';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { Fragment, useMemo, type ReactNode } from 'react';
+
+import { Card, Divider, Icon, Row, Text } from '../../components';
+import { getTrainId } from '../../domain/train';
+import { useLocale } from '../../i18n';
+import { createStyles, SPACING } from '../../theme';
+import { ArrivalRow } from './ArrivalRow';
+import type { BoardRow } from './boardRows';
+import { findHeading } from './findHeading';
+
+interface BoardColumnProps {
+  timetable: Timetable;
+  station: Station;
+  direction: Direction;
+  rows: BoardRow[];
+}
+
+export function BoardColumn({ timetable, station, direction, rows }: BoardColumnProps): ReactNode {
+  const { t, formatName } = useLocale();
+  const styles = useStyles();
+  const heading = useMemo(
+    () => findHeading(timetable, station, direction),
+    [timetable, station, direction],
+  );
+  const title = t(`live.direction.${direction}`);
+
+  return (
+    <Card role="group" aria-label={title}>
+      <Row wrap lineGap={0} accessible role="heading" style={styles.header}>
+        <Row gap="xs">
+          <Icon icon={direction === 'N' ? ArrowUp : ArrowDown} size={17} color="primary" />
+          <Text variant="name">{title}</Text>
+        </Row>
+        {heading && (
+          <Text variant="secondary" color="textMuted">
+            {t('live.towards', { station: formatName(heading) })}
+          </Text>
+        )}
+      </Row>
+      {rows.length === 0 && (
+        <Text variant="secondary" color="textMuted" style={styles.empty}>
+          {t('live.noTrains')}
+        </Text>
+      )}
+      {rows.map((row) => (
+        <Fragment key={`${getTrainId(row)}-${row.scheduledAt}`}>
+          <Divider />
+          <ArrivalRow timetable={timetable} station={station} row={row} />
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  header: { padding: 10, backgroundColor: colors.surfaceMuted },
+  empty: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xxl, textAlign: 'center' },
+}));

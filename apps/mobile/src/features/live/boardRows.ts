@@ -1,0 +1,46 @@
+import {
+  getTrainType,
+  listScheduledArrivals,
+  MS_PER_MINUTE,
+  type Direction,
+  type EpochMs,
+  type Station,
+  type Timetable,
+  type TrainKey,
+  type TrainType,
+} from '@twinrail/planner';
+
+import type { LiveArrival } from '../../api/generated';
+import type { StopStatus } from '../delays/delayIndex';
+
+const BOARD_WINDOW_MS = 120 * MS_PER_MINUTE;
+
+export interface BoardRow extends TrainKey, StopStatus {
+  trainType: TrainType;
+  direction: Direction;
+  scheduledAt: EpochMs;
+  terminusId: string;
+}
+
+export function listScheduledRows(
+  timetable: Timetable,
+  station: Station,
+  now: EpochMs,
+): BoardRow[] {
+  return listScheduledArrivals(timetable, station.id, now, now + BOARD_WINDOW_MS).map(
+    (arrival) => ({ ...arrival, delayMinutes: null, platform: null }),
+  );
+}
+
+export function listLiveRows(
+  timetable: Timetable,
+  station: Station,
+  arrivals: readonly LiveArrival[],
+): BoardRow[] {
+  return arrivals.map(({ type, scheduledAt, ...arrival }) => ({
+    ...arrival,
+    operator: station.operator,
+    trainType: getTrainType(timetable, type),
+    scheduledAt: Date.parse(scheduledAt),
+  }));
+}
