@@ -1,0 +1,34 @@
+import { deviceCrypto } from '../../src/services/device/deviceCrypto';
+import type { Services } from '../../src/services';
+import { deviceTransport } from '../../src/services/device/deviceTransport';
+import { getApiUrl } from '../getApiUrl';
+import { createStandInServices } from '../standIns/createStandInServices';
+import { setSwitches, switchesSchema } from '../switches';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { BrowserRefreshControl } from './BrowserRefreshControl';
+import { BrowserSwitch } from './BrowserSwitch';
+
+const DELIVERY_INTERVAL_MS = 500;
+
+/** Reads the switches from the query string, and lets the console and the tests change them. */
+function connectSwitches(): void {
+  // A literal plus is the sign of a UTC offset, not a space.
+  const parameters = new URLSearchParams(window.location.search.replaceAll('+', '%2B'));
+  setSwitches(switchesSchema.parse(Object.fromEntries(parameters)));
+
+  Object.assign(window, { setSwitches });
+  window.addEventListener('offline', () => setSwitches({ api: 'offline' }));
+  window.addEventListener('online', () => setSwitches({ api: 'ok' }));
+}
+
+export function createBrowserServices(): Services {
+  connectSwitches();
+  const services = createStandInServices(getApiUrl(window.location.host), deviceTransport, {
+    ...deviceCrypto,
+    DateTimePicker: BrowserDateTimePicker,
+    RefreshControl: BrowserRefreshControl,
+    Switch: BrowserSwitch,
+  });
+  setInterval(services.alarmScheduler.deliverDueNotifications, DELIVERY_INTERVAL_MS);
+  return services;
+}
