@@ -39,6 +39,20 @@ describe('the main list', () => {
     expect(mainList).toEqual(['1+2', '3']);
   });
 
+  it('finds a saving of NT$1 among connections to the same train', () => {
+    const { mainList } = searchLists(
+      [
+        buildTrain('1', { A: '08:00', C: '08:20' }, { fareDirection: 1 }),
+        buildTrain('2', { A: '08:10', C: '08:30' }),
+        buildTrain('3', { A: '08:20', C: '08:40' }),
+        buildTrain('4', { C: '09:00', B: '09:20' }),
+      ],
+      [{ fareDirection: 1, adultNtd: 99 }],
+    );
+
+    expect(mainList).toEqual(['1+4', '3+4']);
+  });
+
   it('counts a missing fare as higher than any known fare', () => {
     const { mainList } = searchLists(connectionAndDirectTrain, [
       { fromId: 'A', toId: 'B', adultNtd: null },
@@ -95,6 +109,17 @@ describe('routes with equal times, transfers and fare', () => {
     ]);
 
     expect(mainList).toEqual(['1+3+5']);
+  });
+
+  it('follow the same preference when they are listed only as the best of the window', () => {
+    const { mainList } = searchLists([
+      buildTrain('1', { A: '14:00', C: '14:30' }),
+      buildTrain('2', { C: '14:40', B: '16:00' }),
+      buildTrain('3', { C: '14:50', B: '16:00' }),
+      buildTrain('4', { A: '14:01', B: '15:00' }),
+    ]);
+
+    expect(mainList).toEqual(['1+3']);
   });
 
   it('and equal gaps are listed as the one with the lowest train numbers', () => {

@@ -55,6 +55,7 @@ export function findLowestCostPaths(context: SearchContext, count: number): Path
   let costStep = INITIAL_COST_STEP;
   while (result.entries.length < count && result.lowestExcludedCost < Infinity) {
     result = findEntriesWithinCost(context, bounds, result.lowestExcludedCost + costStep);
+    // The step stays small until the first entry, since a large one would admit too many paths.
     if (result.entries.length > 0) costStep *= 2;
   }
   return result.entries

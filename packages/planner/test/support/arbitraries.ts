@@ -35,7 +35,7 @@ interface NetworkSize {
   spreadMinutes: number;
 }
 
-function generateStopIds(stationIds: string[], maxStopCount: number) {
+function generateStopIds(stationIds: string[], maxStopCount: number): fc.Arbitrary<string[]> {
   const maxLength = Math.min(maxStopCount, stationIds.length);
   const inLineOrder = fc.subarray(stationIds, { minLength: 2, maxLength });
   return fc.oneof(
@@ -104,6 +104,7 @@ function generateSnapshot(queryMinute: number, size: NetworkSize): fc.Arbitrary<
   return fc
     .record({
       trains: fc.array(generateTrain(queryMinute, size), {
+        minLength: size.maxTrainCount / 2,
         maxLength: size.maxTrainCount,
         size: 'max',
       }),

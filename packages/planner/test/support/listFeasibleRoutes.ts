@@ -1,5 +1,5 @@
 // An exhaustive search that shares no code with the planner, in minutes after `startDate`.
-import type { RouteQuery, Snapshot, Train } from '../../src';
+import type { RouteQuery, Snapshot, StationPair, Train } from '../../src';
 
 export interface Ride {
   runKey: string;
@@ -19,11 +19,11 @@ export function toSnapshotMinute(snapshot: Snapshot, instant: number): number {
   return (instant - Date.parse(`${snapshot.startDate}T00:00+08:00`)) / 60_000;
 }
 
-function findPair(snapshot: Snapshot, stationId: string) {
+function findPair(snapshot: Snapshot, stationId: string): StationPair | undefined {
   return snapshot.stationPairs.find((pair) => [pair.traId, pair.hsrId].includes(stationId));
 }
 
-function getGroupId(snapshot: Snapshot, stationId: string) {
+function getGroupId(snapshot: Snapshot, stationId: string): string {
   return findPair(snapshot, stationId)?.traId ?? stationId;
 }
 
@@ -31,7 +31,12 @@ export function getWalkMinutes(snapshot: Snapshot, idA: string, idB: string): nu
   return idA === idB ? 0 : (findPair(snapshot, idA)?.walkMinutes ?? NaN);
 }
 
-function findFare(snapshot: Snapshot, train: Train, fromIndex: number, toIndex: number) {
+function findFare(
+  snapshot: Snapshot,
+  train: Train,
+  fromIndex: number,
+  toIndex: number,
+): number | null {
   const fareRow = snapshot.fares.find(
     (row) =>
       row.type === train.type &&
@@ -68,7 +73,7 @@ function listRides(snapshot: Snapshot, train: Train, dayOffset: number): Ride[] 
   );
 }
 
-function isTrainAllowed(snapshot: Snapshot, query: RouteQuery, train: Train) {
+function isTrainAllowed(snapshot: Snapshot, query: RouteQuery, train: Train): boolean {
   const acceptsIcCard = snapshot.trainTypes.find(({ id }) => id === train.type)?.acceptsIcCard;
   const isExcluded = query.icCardOnly && train.operator === 'TRA' && !acceptsIcCard;
   return query.modes.includes(train.operator) && !isExcluded;
@@ -76,12 +81,12 @@ function isTrainAllowed(snapshot: Snapshot, query: RouteQuery, train: Train) {
 
 /** Every feasible sequence of rides, whatever the window. */
 export function listFeasibleRoutes(snapshot: Snapshot, query: RouteQuery): Ride[][] {
-  const toGroupId = (stationId: string) => getGroupId(snapshot, stationId);
+  const toGroupId = (stationId: string): string => getGroupId(snapshot, stationId);
   const rides = snapshot.trains
     .filter((train) => isTrainAllowed(snapshot, query, train))
     .flatMap((train) => train.dayOffsets.flatMap((offset) => listRides(snapshot, train, offset)));
 
-  function canConnect(previous: Ride, next: Ride) {
+  function canConnect(previous: Ride, next: Ride): boolean {
     const gap = next.departure - previous.arrival;
     if (gap < 0 || gap > 90 || toGroupId(previous.alightId) !== toGroupId(next.boardId))
       return false;

@@ -7,8 +7,22 @@ import {
   type Ride,
 } from './listFeasibleRoutes';
 
+export interface RankedRoute {
+  legs: Ride[];
+  start: number;
+  end: number;
+  duration: number;
+  transfers: number;
+  fare: number;
+  cost: number;
+  walkMinutes: number;
+  minimumGap: number;
+  trainNumbers: number[];
+  transferStops: number[];
+}
+
 /** For an arrive-by query, times are negated and the two ends of a route swap roles. */
-function describeRoute(snapshot: Snapshot, query: RouteQuery, legs: Ride[]) {
+function describeRoute(snapshot: Snapshot, query: RouteQuery, legs: Ride[]): RankedRoute {
   const isMirrored = query.timeMode === 'arrival';
   const first = legs.at(0);
   const last = legs.at(-1);
@@ -37,7 +51,6 @@ function describeRoute(snapshot: Snapshot, query: RouteQuery, legs: Ride[]) {
   };
 }
 
-export type RankedRoute = ReturnType<typeof describeRoute>;
 type GetKeys = (route: RankedRoute) => number[];
 
 const getDepartureKeys: GetKeys = (r) => [r.start, r.end, r.fare, r.transfers];
@@ -49,20 +62,23 @@ const OTHER_SORT_KEYS: GetKeys[] = [
 ];
 const getCriteria: GetKeys = (r) => [-r.start, r.end + 5 * r.transfers, r.transfers, r.cost];
 
-function subtractKeys(a: RankedRoute, b: RankedRoute, getKeys: GetKeys) {
+function subtractKeys(a: RankedRoute, b: RankedRoute, getKeys: GetKeys): number[] {
   const keysB = getKeys(b);
   return getKeys(a).map((key, index) => key - (keysB[index] ?? 0));
 }
 
-function sortByKeys(routes: RankedRoute[], getKeys: GetKeys) {
+function sortByKeys(routes: RankedRoute[], getKeys: GetKeys): RankedRoute[] {
   return [...routes].sort((a, b) => subtractKeys(a, b, getKeys).find(Boolean) ?? 0);
 }
 
-function keepFirstByKey(routes: RankedRoute[], getKey: (route: RankedRoute) => unknown[]) {
+function keepFirstByKey(
+  routes: RankedRoute[],
+  getKey: (route: RankedRoute) => unknown[],
+): RankedRoute[] {
   return [...new Map([...routes].reverse().map((route) => [getKey(route).join(), route])).values()];
 }
 
-function removeDuplicates(routes: RankedRoute[]) {
+function removeDuplicates(routes: RankedRoute[]): RankedRoute[] {
   const trainSequences = keepFirstByKey(
     sortByKeys(routes, (r) => [r.fare, -r.minimumGap, ...r.transferStops]),
     (r) => [r.start, r.end, ...r.legs.map((leg) => leg.runKey)],
@@ -73,15 +89,19 @@ function removeDuplicates(routes: RankedRoute[]) {
   );
 }
 
-function dominatesRoute(a: RankedRoute, b: RankedRoute) {
+function dominatesRoute(a: RankedRoute, b: RankedRoute): boolean {
   if (b.transfers === 0 && a.end > b.end - 60) return false;
   const differences = subtractKeys(a, b, getCriteria);
   return differences.every((value) => value <= 0) && differences.some((value) => value < 0);
 }
 
-export function searchExhaustively(snapshot: Snapshot, query: RouteQuery, window: SearchWindow) {
+export function searchExhaustively(
+  snapshot: Snapshot,
+  query: RouteQuery,
+  window: SearchWindow,
+): { mainList: RankedRoute[]; moreRoutes: RankedRoute[] } {
   const sign = query.timeMode === 'arrival' ? -1 : 1;
-  const toMinute = (instant: number) => sign * toSnapshotMinute(snapshot, instant);
+  const toMinute = (instant: number): number => sign * toSnapshotMinute(snapshot, instant);
   const queryMinute = toMinute(Date.parse(`${query.date}T${query.time}+08:00`));
   const windowStart = Math.min(toMinute(window.startAt), toMinute(window.endAt));
   const windowEnd = Math.max(toMinute(window.startAt), toMinute(window.endAt));
