@@ -2,7 +2,7 @@
 
 from typing import Annotated, Literal
 
-from pydantic import Field, StringConstraints
+from pydantic import BeforeValidator, Field, StringConstraints
 
 from feed.reader import FeedRow
 
@@ -17,6 +17,9 @@ TrainTypeCode = Annotated[Code, Field(coerce_numbers_to_str=True)]
 
 # PostgreSQL cannot store NUL.
 Text = Annotated[str, StringConstraints(max_length=200, pattern=r"^[^\x00]*$")]
+
+# 0 or 1; null counts as 0.
+Flag = Annotated[bool, BeforeValidator(lambda value: value or False)]
 
 # TRA: 0 is clockwise and 1 counter-clockwise. HSR: 0 is south and 1 north.
 FeedDirection = Literal[0, 1]

@@ -96,7 +96,7 @@ class _RowLimiter:
             )
         data = self.stream.read(size)
         self.byte_count += len(data)
-        # Counting is skipped for the usual row, which ends within one buffer.
+        # An estimate, made only for a row that does not end within one buffer.
         if self.byte_count > size:
             self.depth += data.count(b"[") + data.count(b"{") - data.count(b"]") - data.count(b"}")
         return data

@@ -6,7 +6,7 @@ from typing import Annotated, Literal, NamedTuple
 
 from pydantic import AfterValidator, BeforeValidator, Field
 
-from feed.fields import HSR_TRAIN_TYPE_CODE, Code, FeedDirection, Name, TrainTypeCode
+from feed.fields import HSR_TRAIN_TYPE_CODE, Code, FeedDirection, Flag, Name, TrainTypeCode
 from feed.reader import FeedRow
 
 MINUTES_PER_DAY = 24 * 60
@@ -38,7 +38,7 @@ class StopTimeRow(FeedRow):
     station_code: Code = Field(alias="StationID")
     arrival_time: MinuteOfDay = None
     departure_time: MinuteOfDay = None
-    is_cancelled: bool = Field(default=False, alias="SuspendedFlag")
+    is_cancelled: Flag = Field(default=False, alias="SuspendedFlag")
 
 
 class Stop(NamedTuple):
@@ -68,8 +68,8 @@ class TrainInfo(FeedRow):
     trip_line: int | None = None
     # 0 is running, 1 cancelled and 2 partly cancelled.
     suspended_flag: Literal[0, 1, 2] = 0
-    has_wheelchair_seats: bool = Field(default=True, alias="WheelChairFlag")
-    allows_bicycles: bool = Field(default=False, alias="BikeFlag")
+    has_wheelchair_seats: Flag = Field(default=True, alias="WheelChairFlag")
+    allows_bicycles: Flag = Field(default=False, alias="BikeFlag")
 
     @property
     def is_charter(self) -> bool:
@@ -80,7 +80,7 @@ class TrainInfo(FeedRow):
 class TraTrainInfo(TrainInfo):
     type_code: TrainTypeCode = Field(alias="TrainTypeCode")
     type_name: Name = Field(alias="TrainTypeName")
-    has_wheelchair_seats: bool = Field(default=False, alias="WheelChairFlag")
+    has_wheelchair_seats: Flag = Field(default=False, alias="WheelChairFlag")
 
 
 class TrainRow(FeedRow):

@@ -10,6 +10,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from config.caching import cache_result
 from config.errors import describe_errors
 from feed.http_source import create_configured_source
 from timetable.locks import is_import_running
@@ -28,6 +29,11 @@ class ConflictError(APIException):
 
 class ServiceUnavailableError(APIException):
     status_code = HTTPStatus.SERVICE_UNAVAILABLE
+
+
+@cache_result
+def _fetch_current_version() -> str | None:
+    return Snapshot.objects.values_list("version", flat=True).first()
 
 
 class TimetableView(APIView):
@@ -54,13 +60,14 @@ class TimetableView(APIView):
     )
     def get(self, request: Request) -> HttpResponse:
         """Return the stations, trains and fares for yesterday to today + 29."""
+        headers = {"Cache-Control": "no-cache", "Vary": "Accept-Encoding"}
+        client_version = request.query_params.get("since")
+        if client_version and client_version == _fetch_current_version():
+            return Response(status=HTTPStatus.NO_CONTENT, headers=headers)
+
         snapshot = Snapshot.objects.first()
         if snapshot is None:
             raise ServiceUnavailableError("No timetable is published.", "timetable_unavailable")
-        headers = {"Cache-Control": "no-cache", "Vary": "Accept-Encoding"}
-        if request.query_params.get("since") == snapshot.version:
-            return Response(status=HTTPStatus.NO_CONTENT, headers=headers)
-
         body = read_snapshot_file(snapshot)
         if body is None:
             raise ServiceUnavailableError("The snapshot is unreadable.", "timetable_unavailable")

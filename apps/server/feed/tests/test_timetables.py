@@ -80,6 +80,10 @@ def test_refuses_a_stop_with_no_time():
         parse_times({"A": "08:00", "B": (None, None)})
 
 
+def test_null_flag_is_false():
+    assert parse_train(build_tra_train(BikeFlag=None)).info.allows_bicycles is False
+
+
 def test_orders_stops_by_sequence():
     train = build_tra_train(stops={"A": "08:00", "B": "08:10"})
     train["StopTimes"].reverse()

@@ -48,7 +48,7 @@ def import_timetable(
                 save_timetable(timetable, is_sample=is_sample)
                 report_progress("Publishing the snapshot")
                 _finish_run(run, context, version=publish_snapshot().version)
-        except Exception as error:
+        except BaseException as error:
             # Without a database the failure cannot be recorded; the next import does that.
             with suppress(DatabaseError):
                 _finish_run(run, context, error=str(error) or repr(error))

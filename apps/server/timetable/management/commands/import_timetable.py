@@ -28,7 +28,7 @@ class Command(BaseCommand):
         try:
             run = self._run_import(input_directory)
         except (FeedError, ImportInProgressError) as error:
-            raise CommandError(f"{error}\nNothing was imported.") from error
+            raise CommandError(f"Nothing was imported. {error}") from error
 
         for count_name, row_count in sorted(run.row_counts.items()):
             self.stdout.write(f"{capfirst(camel_case_to_spaces(count_name))}: {row_count:,}")
