@@ -1,12 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { chunk } from 'es-toolkit/array';
+import { delay } from 'es-toolkit/promise';
 import pLimit from 'p-limit';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
 import { decodeValue, encodeValue, type StoredFormat } from './storedFormat';
 
-/** Each batch is one short task, so that validating a long list does not block touches. */
-const READ_BATCH_SIZE = 20;
+/** Each batch is one short task, so that working through a long list does not block touches. */
+const BATCH_SIZE = 20;
 
 export interface RecordStoreState<Item> {
   status: 'loading' | 'ready' | 'failed';
@@ -31,6 +32,8 @@ export interface RecordStore<Item> {
   mutateRecords: <Result>(
     mutation: (writer: RecordWriter<Item>) => Promise<Result>,
   ) => Promise<Result>;
+  /** Passes every record through `update`, and stores those for which it returns a new object. */
+  updateRecords: (update: (record: Item) => Item) => Promise<void>;
 }
 
 /** A list whose records each have their own storage key, so that damage to one spares the rest. */
@@ -50,7 +53,7 @@ export function createRecordStore<Item extends { id: string }>(
 
     const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
     const records: Item[] = [];
-    for (const keyBatch of chunk(keys, READ_BATCH_SIZE)) {
+    for (const keyBatch of chunk(keys, BATCH_SIZE)) {
       for (const [, text] of await AsyncStorage.multiGet(keyBatch)) {
         const record = decodeValue(format, text ?? '');
         if (record) records.push(record);
@@ -75,14 +78,30 @@ export function createRecordStore<Item extends { id: string }>(
     }));
   }
 
+  function mutateRecords<Result>(
+    mutation: (writer: RecordWriter<Item>) => Promise<Result>,
+  ): Promise<Result> {
+    return runInOrder(async () => {
+      await ensureLoaded();
+      return mutation({ records: useStore.getState().records, putRecord, removeRecords });
+    });
+  }
+
+  function updateRecords(update: (record: Item) => Item): Promise<void> {
+    return mutateRecords(async ({ records }) => {
+      for (const [index, record] of records.entries()) {
+        if (index > 0 && index % BATCH_SIZE === 0) await delay(0);
+        const updatedRecord = update(record);
+        if (updatedRecord !== record) await putRecord(updatedRecord);
+      }
+    });
+  }
+
   return {
     useStore,
     loadRecords: () =>
       runInOrder(ensureLoaded).catch(() => useStore.setState({ status: 'failed' })),
-    mutateRecords: (mutation) =>
-      runInOrder(async () => {
-        await ensureLoaded();
-        return mutation({ records: useStore.getState().records, putRecord, removeRecords });
-      }),
+    mutateRecords,
+    updateRecords,
   };
 }
