@@ -9,7 +9,6 @@ const TRANSFORMED_PACKAGES = [
   '@?expo',
   '@react-navigation',
   '@sentry',
-  '@formatjs',
   '@hookform',
   'p-limit',
   'yocto-queue',
