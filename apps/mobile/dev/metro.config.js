@@ -8,4 +8,7 @@ config.watchFolders = ['..', '../../../packages', '../../../node_modules'].map((
   path.resolve(__dirname, directory),
 );
 
+// An export inlines this variable, and Metro's cache key does not cover it.
+config.cacheVersion = process.env.EXPO_PUBLIC_API_URL ?? config.cacheVersion;
+
 module.exports = config;

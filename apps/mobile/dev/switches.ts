@@ -14,6 +14,8 @@ export const switchesSchema = z.object({
     .default('undetermined'),
   bookingPage: z.enum(['ok', 'timeout', 'error']).default('ok'),
   ads: z.enum(['ok', 'error']).default('ok'),
+  /** The text scale that layouts see. It does not enlarge the browser's text. */
+  fontScale: z.coerce.number().default(1),
 });
 
 export type Switches = z.infer<typeof switchesSchema>;

@@ -1,9 +1,11 @@
-import { deviceCrypto } from '../../src/services/device/deviceCrypto';
+import { Dimensions } from 'react-native';
+
 import type { Services } from '../../src/services';
+import { deviceCrypto } from '../../src/services/device/deviceCrypto';
 import { deviceTransport } from '../../src/services/device/deviceTransport';
 import { getApiUrl } from '../getApiUrl';
 import { createStandInServices } from '../standIns/createStandInServices';
-import { setSwitches, switchesSchema } from '../switches';
+import { setSwitches, switchesSchema, useSwitches } from '../switches';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { BrowserRefreshControl } from './BrowserRefreshControl';
 import { BrowserSwitch } from './BrowserSwitch';
@@ -23,6 +25,9 @@ function connectSwitches(): void {
 
 export function createBrowserServices(): Services {
   connectSwitches();
+  // react-native-web always reports a scale of 1.
+  Dimensions.get('window').fontScale = useSwitches.getState().fontScale;
+
   const services = createStandInServices(getApiUrl(window.location.host), deviceTransport, {
     ...deviceCrypto,
     DateTimePicker: BrowserDateTimePicker,
