@@ -2,6 +2,7 @@ export { explainEmptyResult, type EmptyResultCause } from './explainEmptyResult'
 export { findQueryError, type QueryError } from './findQueryError';
 export { getElement } from './getElement';
 export { findLastRoute, findNextRoute } from './nextAndLastRoute';
+export { toOperatingDate } from './operatingDay';
 export type { Leg, Route, RouteQuery, TimeMode, TrainKey } from './route';
 export { getMinimumTransferMinutes, MAX_ROUTE_COUNT, WINDOW_MINUTES } from './rules';
 export { listScheduledArrivals, type ScheduledArrival } from './scheduledArrivals';

@@ -1,8 +1,8 @@
 import { getElement } from './getElement';
 import type { TrainKey } from './route';
 import type { TrainType } from './snapshot';
-import { MS_PER_MINUTE, toStartOfDay, type EpochMs } from './time';
-import { getStationId, getTrainType, listTrains, type Timetable } from './timetable';
+import { countDaysBetween, MS_PER_MINUTE, toStartOfDay, type EpochMs } from './time';
+import { getStationId, getTrainType, type Timetable } from './timetable';
 
 export interface TrainStop {
   stationId: string;
@@ -23,8 +23,13 @@ export interface TrainRun extends TrainKey {
 
 export function findTrainRun(timetable: Timetable, key: TrainKey): TrainRun | undefined {
   const { operator, trainNumber, serviceDate } = key;
-  const train = listTrains(timetable, serviceDate).find(
-    (candidate) => candidate.operator === operator && candidate.number === trainNumber,
+  const { startDate, trains } = timetable.snapshot;
+  const dayOffset = countDaysBetween(startDate, serviceDate);
+  const train = trains.find(
+    (candidate) =>
+      candidate.number === trainNumber &&
+      candidate.operator === operator &&
+      candidate.dayOffsets.includes(dayOffset),
   );
   if (!train) return undefined;
 
