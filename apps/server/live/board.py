@@ -4,7 +4,6 @@ from collections import defaultdict
 from collections.abc import Iterator
 from datetime import datetime, timedelta
 from operator import itemgetter
-from typing import Any
 
 from django.db.models import F, Q
 
@@ -16,16 +15,15 @@ from live.runs import (
 )
 from live.state import LiveState, load_live_state
 from timetable.models import Station, StopTime
+from timetable.snapshot.building import JsonObject
 
 WINDOW_DURATION = timedelta(minutes=120)
-
-JsonObject = dict[str, Any]
 
 
 def build_live_boards(now: datetime) -> dict[str, JsonObject]:
     """Return the board of every served station, by station id.
 
-    Most of a board's cost is per query, so all boards together cost as much as a few single ones.
+    Most of a board's cost is per query, so all boards together cost as much as ten single ones.
     """
     state = load_live_state(now)
     arrivals_by_station_id = defaultdict(list)

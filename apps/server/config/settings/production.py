@@ -5,14 +5,24 @@ from django.core.exceptions import ImproperlyConfigured
 from config.settings.base import *
 from config.settings.base import CACHES, MIDDLEWARE, NUM_PROXIES, env
 
-required_names = ("DJANGO_SECRET_KEY", "ALLOWED_HOSTS", "DATABASE_URL", "REDIS_URL")
-if missing_names := [name for name in required_names if not env.str(name, default="")]:
-    raise ImproperlyConfigured(f"The environment lacks {', '.join(missing_names)}.")
+
+def require_variables(*names: str) -> None:
+    if missing_names := [name for name in names if not env.str(name, default="")]:
+        raise ImproperlyConfigured(f"The environment lacks {', '.join(missing_names)}.")
+
+
+require_variables("DJANGO_SECRET_KEY", "ALLOWED_HOSTS", "DATABASE_URL", "REDIS_URL")
 
 SECRET_KEY = env.str("DJANGO_SECRET_KEY")
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
 
-DATABASES = {"default": {"CONN_MAX_AGE": 600, "CONN_HEALTH_CHECKS": True, **env.db("DATABASE_URL")}}
+DATABASES = {
+    "default": {
+        **env.db("DATABASE_URL"),
+        "CONN_MAX_AGE": env.int("DATABASE_CONN_MAX_AGE", default=600),
+        "CONN_HEALTH_CHECKS": True,
+    },
+}
 # Without a timeout, an unreachable database host would block every worker for minutes.
 DATABASES["default"].setdefault("OPTIONS", {}).setdefault("connect_timeout", 3)
 
@@ -47,6 +57,7 @@ ADMINS = [(address, address) for address in env.list("ADMIN_EMAILS", default=[])
 EMAIL_SUBJECT_PREFIX = "[Twinrail] "
 EMAIL_TIMEOUT = 30
 if ADMINS:
+    require_variables("SERVER_EMAIL", "EMAIL_HOST")
     SERVER_EMAIL = env.str("SERVER_EMAIL")
     EMAIL_HOST = env.str("EMAIL_HOST")
     EMAIL_PORT = env.int("EMAIL_PORT", default=587)

@@ -1,4 +1,5 @@
 import pytest
+from django.core.cache import caches
 
 from feed.tests.live_feed import LiveFeed, build_instant
 from live.refresh import refresh_delays
@@ -13,6 +14,14 @@ def set_clock(time_machine):
 
     move_clock("10:00")
     return move_clock
+
+
+@pytest.fixture
+def enable_result_cache(settings):
+    backend = "django.core.cache.backends.locmem.LocMemCache"
+    results_cache = {"BACKEND": backend, "LOCATION": "results", "TIMEOUT": 10}
+    settings.CACHES = {**settings.CACHES, "results": results_cache}
+    caches["results"].clear()
 
 
 @pytest.fixture

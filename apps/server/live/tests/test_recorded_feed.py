@@ -42,6 +42,7 @@ def test_columns_follow_the_map(
     assert (directions[northern_terminus_id], directions[southern_terminus_id]) == ({"N"}, {"S"})
 
 
+@pytest.mark.usefixtures("enable_result_cache")
 @pytest.mark.parametrize("clock_time", ["08:00", "23:50"])
 def test_every_board_agrees_with_the_snapshot(get_json, set_clock, clock_time):
     set_clock(clock_time, RECORDED_DATE)

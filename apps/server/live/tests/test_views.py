@@ -1,5 +1,4 @@
 import pytest
-from django.core.cache import caches
 
 from feed.tests.live_feed import build_delay_row, build_stop_row
 from live.tests.builders import create_stopping_train
@@ -61,10 +60,7 @@ def test_query_count_is_constant(
 
 class TestCache:
     @pytest.fixture(autouse=True)
-    def fill_cache(self, settings, get_json):
-        backend = "django.core.cache.backends.locmem.LocMemCache"
-        settings.CACHES = {**settings.CACHES, "results": {"BACKEND": backend, "TIMEOUT": 10}}
-        caches["results"].clear()
+    def fill_cache(self, enable_result_cache, get_json):
         create_train("101", {"TRA-1000": "10:30", "TRA-1020": "10:40"})
         get_json("/live", stationId="TRA-1000")
 
