@@ -22,9 +22,6 @@ class DirectorySource:
 
     directory: Path
 
-    def __str__(self) -> str:
-        return str(self.directory)
-
     def open(self, path: str) -> AbstractContextManager[BinaryIO]:
         stem = self.directory / path.lstrip("/")
         for suffix in (".json", ".json.gz"):
