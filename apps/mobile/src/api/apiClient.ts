@@ -80,6 +80,8 @@ export function createApiClient(apiUrl: string, { fetch, openSocket }: Transport
         }
       };
       return () => {
+        // A closing socket can still deliver messages.
+        socket.onmessage = null;
         socket.onclose = null;
         socket.close();
       };

@@ -14,6 +14,7 @@ export function createQueryClient({
 }: Pick<Services, 'onConnectivityChange'>): QueryClient {
   onlineManager.setEventListener(onConnectivityChange);
   focusManager.setEventListener((setFocused) => {
+    setFocused(AppState.currentState !== 'background');
     const subscription = AppState.addEventListener('change', (state) =>
       setFocused(state === 'active'),
     );

@@ -44,7 +44,11 @@ function isConsistentFareRow(
   { fromIndex, toIndexes, adultNtd }: FareRow,
   stationCount: number,
 ): boolean {
-  return toIndexes.length === adultNtd.length && Math.max(fromIndex, ...toIndexes) < stationCount;
+  return (
+    toIndexes.length === adultNtd.length &&
+    fromIndex < stationCount &&
+    toIndexes.every((index) => index < stationCount)
+  );
 }
 
 /** Yields between batches, so that a background refresh does not block touches. */

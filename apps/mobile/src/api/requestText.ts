@@ -3,7 +3,7 @@ import { debounce } from 'es-toolkit/function';
 import { ApiError } from './ApiError';
 
 /** Counted from the last byte received, so that a slow connection finishes and a stalled one fails. */
-export const TIMEOUT_MS = 10_000;
+const TIMEOUT_MS = 10_000;
 export const MAX_BODY_BYTES = 16 * 1024 * 1024;
 
 export type Fetch = (url: string, init: { signal: AbortSignal }) => Promise<Response>;
@@ -33,6 +33,13 @@ async function readBody(response: Response, onData: (byteCount: number) => void)
   return text;
 }
 
+/** When the connection is lost before the first read, Expo's fetch never settles that read. */
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    signal.addEventListener('abort', () => reject(new Error('request was aborted')));
+  });
+}
+
 /** Sends a GET request. Every failure, any non-2xx status included, is an `ApiError`. */
 export async function requestText(
   fetch: Fetch,
@@ -49,10 +56,11 @@ export async function requestText(
     if (!ok) throw new ApiError('refused', `server answered with status ${status}`);
 
     const expectedByteCount = Number(headers.get('X-Uncompressed-Length'));
-    const text = await readBody(response, (byteCount) => {
+    const pendingText = readBody(response, (byteCount) => {
       restartTimeout();
       if (expectedByteCount > 0) onProgress?.(Math.min(1, byteCount / expectedByteCount));
     });
+    const text = await Promise.race([pendingText, rejectOnAbort(controller.signal)]);
     return { status, headers, text };
   } catch (error) {
     controller.abort();
