@@ -2,7 +2,7 @@ import { omit } from 'es-toolkit/object';
 
 import type { TimetableSnapshot } from '../../api/generated';
 
-export const MAX_CHUNK_BYTES = 512_000;
+const MAX_CHUNK_BYTES = 512_000;
 
 const TABLE_NAMES = ['stations', 'lines', 'stationPairs', 'trainTypes', 'trains', 'fares'] as const;
 

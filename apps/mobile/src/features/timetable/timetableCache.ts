@@ -3,6 +3,7 @@ import type { EpochMs } from '@twinrail/planner';
 import { z } from 'zod';
 
 import type { TimetableSnapshot } from '../../api/generated';
+import { SNAPSHOT_FORMAT_VERSION } from '../../api/parseSnapshot';
 import type { Services } from '../../services';
 import { decodeValue, encodeValue, type StoredFormat } from '../../storage';
 import { decodeChunks, encodeChunks } from './snapshotChunks';
@@ -53,7 +54,7 @@ async function removeUnusedChunks(): Promise<void> {
   if (unusedKeys.length > 0) await AsyncStorage.multiRemove(unusedKeys);
 }
 
-/** Returns undefined when there is no cache, or when any part of it is missing or altered. */
+/** Returns undefined unless the cache is whole, unaltered and in this release's snapshot format. */
 export async function readCache(hashText: HashText): Promise<CachedSnapshot | undefined> {
   const manifest = await readManifest();
   if (!manifest) return undefined;
@@ -64,7 +65,9 @@ export async function readCache(hashText: HashText): Promise<CachedSnapshot | un
   const actualKeys = await Promise.all(chunks.map((chunk) => getChunkKey(chunk, hashText)));
   if ((await hashText(actualKeys.join())) !== manifest.checksum) return undefined;
 
-  return { snapshot: decodeChunks(chunks), fetchedAt: manifest.timetableFetchedAt };
+  const snapshot = decodeChunks(chunks);
+  if (snapshot.formatVersion !== SNAPSHOT_FORMAT_VERSION) return undefined;
+  return { snapshot, fetchedAt: manifest.timetableFetchedAt };
 }
 
 /** Writes the chunks, then switches the manifest, so an interruption leaves a whole cache. */

@@ -31,7 +31,7 @@ export function useTimetable(): Timetable | undefined {
 }
 
 /** A `fetchedAt` in the future means that the clock has changed, so the age is unknown. */
-export function isTimetableStale(fetchedAt: EpochMs, now: EpochMs): boolean {
+function isTimetableStale(fetchedAt: EpochMs, now: EpochMs): boolean {
   return now < fetchedAt || now - fetchedAt > MAX_AGE_MS;
 }
 
