@@ -3,13 +3,12 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Row, showToast, Text, Touchable, TrainBadge } from '../../components';
-import { findTrainDetails } from '../../domain/train';
 import { joinDetails, joinSpokenDetails, useLocale } from '../../i18n';
 import { useOpenScreen } from '../../navigation';
 import { SPACING } from '../../theme';
 import { describeStatus } from '../delays/describeStatus';
 import { StatusText } from '../delays/StatusText';
-import type { BoardRow } from './boardRows';
+import { findRowStop, type BoardRow } from './boardRows';
 
 interface ArrivalRowProps {
   timetable: Timetable;
@@ -35,9 +34,8 @@ export const ArrivalRow = memo(function ArrivalRow({
   const platform = row.platform !== null && t('rail.platform', { platform: row.platform });
 
   function openStops(): void {
-    const train = findTrainDetails(timetable, row);
-    const stopIndex = train?.stops.findIndex(({ id }) => id === station.id) ?? -1;
-    if (train && stopIndex >= 0) openScreen('TrainStops', { train, stopIndex });
+    const stop = findRowStop(timetable, station, row);
+    if (stop) openScreen('TrainStops', stop);
     else showToast('error', t('live.trainNotCached'));
   }
 

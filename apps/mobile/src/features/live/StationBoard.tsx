@@ -44,7 +44,7 @@ export function StationBoard({
   const { alerts } = useDelays([{ depAt: now, arrAt: now }]);
   const pairedStation = findPairedStation(timetable, station.id)?.station;
   const isOutdated =
-    source.kind === 'scheduled' && !isDateCovered(timetable, station.operator, toTaiwanDate(now));
+    source.kind !== 'live' && !isDateCovered(timetable, station.operator, toTaiwanDate(now));
 
   return (
     <ScrollView

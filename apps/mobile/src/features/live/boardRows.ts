@@ -11,6 +11,7 @@ import {
 } from '@twinrail/planner';
 
 import type { LiveArrival } from '../../api/generated';
+import { findTrainDetails, type TrainDetails } from '../../domain/train';
 import type { StopStatus } from '../delays/delayIndex';
 
 const BOARD_WINDOW_MS = 120 * MS_PER_MINUTE;
@@ -43,4 +44,19 @@ export function listLiveRows(
     trainType: getTrainType(timetable, type),
     scheduledAt: Date.parse(scheduledAt),
   }));
+}
+
+/** Returns undefined when the cached timetable lacks the row's train, or gives it another time. */
+export function findRowStop(
+  timetable: Timetable,
+  station: Station,
+  row: BoardRow,
+): { train: TrainDetails; stopIndex: number } | undefined {
+  const train = findTrainDetails(timetable, row);
+  if (!train) return undefined;
+
+  const stopIndex = train.stops.findIndex(
+    ({ id, arrAt, depAt }) => id === station.id && (arrAt ?? depAt) === row.scheduledAt,
+  );
+  return stopIndex >= 0 ? { train, stopIndex } : undefined;
 }

@@ -1,5 +1,5 @@
 import { getElement, type Direction, type Station, type Timetable } from '@twinrail/planner';
-import { countBy, maxBy } from 'es-toolkit/array';
+import { maxBy } from 'es-toolkit/array';
 
 /** The cities that TRA's platform signs name. High-speed signs name the end of the line. */
 const SIGNPOSTED_STATION_IDS = new Set([
@@ -26,17 +26,18 @@ export function findHeading(
   const { stations, trains } = timetable.snapshot;
   const stationIndex = stations.indexOf(station);
 
-  const headings = trains.flatMap(({ stationIndexes, directions }) => {
+  const runCounts = new Map<Station, number>();
+  for (const { stationIndexes, directions, dayOffsets } of trains) {
     const stopIndex = stationIndexes.indexOf(stationIndex);
-    if (directions[stopIndex] !== direction) return [];
+    if (directions[stopIndex] !== direction) continue;
+
     const laterStations = stationIndexes
       .slice(stopIndex + 1)
       .map((index) => getElement(stations, index));
-    return (
-      laterStations.find(({ id }) => SIGNPOSTED_STATION_IDS.has(id)) ?? laterStations.slice(-1)
-    );
-  });
+    const heading =
+      laterStations.find(({ id }) => SIGNPOSTED_STATION_IDS.has(id)) ?? laterStations.at(-1);
+    if (heading) runCounts.set(heading, (runCounts.get(heading) ?? 0) + dayOffsets.length);
+  }
 
-  const counts = countBy(headings, ({ id }) => id);
-  return maxBy(headings, ({ id }) => counts[id] ?? 0);
+  return maxBy([...runCounts], ([, runCount]) => runCount)?.[0];
 }

@@ -21,7 +21,7 @@ interface Board {
 export function useBoard(timetable: Timetable, station: Station): Board {
   const now = useNow();
   const isOnline = useIsOnline();
-  const { data, isError, isLoading, refetch } = useLiveBoardQuery(station.id);
+  const { data, isError, isFetched, isFetching, refetch } = useLiveBoardQuery(station.id);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   const board = isOnline && !isError ? data?.board : undefined;
@@ -35,6 +35,9 @@ export function useBoard(timetable: Timetable, station: Station): Board {
     [timetable, station, arrivals, now],
   );
 
+  // After a failure or a response without delays, "no live data" stays in place during each poll.
+  const isConnecting = isFetching && (!isFetched || Boolean(board?.delaysUpdatedAt));
+
   async function refreshBoard(): Promise<void> {
     setIsRefreshing(true);
     await refetch();
@@ -45,7 +48,7 @@ export function useBoard(timetable: Timetable, station: Station): Board {
     rows,
     source: liveBoard?.delaysUpdatedAt
       ? { kind: 'live', updatedAt: Date.parse(liveBoard.delaysUpdatedAt) }
-      : { kind: isLoading ? 'connecting' : 'scheduled' },
+      : { kind: isConnecting ? 'connecting' : 'scheduled' },
     // Offline, the request waits for a connection; the spinner does not.
     isRefreshing: isRefreshing && isOnline,
     refreshBoard,

@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { Station, Timetable } from '@twinrail/planner';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 
+import { useIsAppActive } from '../../api/useConnectionState';
 import { showToast } from '../../components';
 import { useLocale } from '../../i18n';
-import { useResumeEffect, useServices } from '../../services';
+import { useServices } from '../../services';
 import { updateSettings, useSettingsStore } from '../settings/settingsStore';
 import { locateStation, type LocationFailure, type LocationResult } from './locateStation';
 
@@ -19,6 +21,8 @@ interface BoardStation {
 export function useBoardStation(timetable: Timetable): BoardStation {
   const { t } = useLocale();
   const { location } = useServices();
+  const isFocused = useIsFocused();
+  const isAppActive = useIsAppActive();
   const chosenStationId = useSettingsStore((settings) => settings.liveStationId);
   const chosenStation = timetable.stationsById.get(chosenStationId ?? '');
   const [result, setResult] = useState<LocationResult>();
@@ -27,19 +31,16 @@ export function useBoardStation(timetable: Timetable): BoardStation {
     result?.status === 'found' ? timetable.stationsById.get(result.stationId) : undefined;
   const station = chosenStation ?? nearestStation;
 
-  function updateDefaultStation(): void {
-    if (chosenStation) return;
-    void locateStation(location, timetable.snapshot.stations, { mayPrompt: false }).then(
-      (nextResult) =>
-        setResult((previous) =>
-          nextResult.status === 'found' ? nextResult : (previous ?? nextResult),
-        ),
+  // The position is read each time the board comes into view, and never for another screen.
+  const needsPosition = isFocused && isAppActive && !chosenStation;
+  useEffect(() => {
+    if (!needsPosition) return;
+    void locateStation(location, timetable.snapshot.stations, { mayPrompt: false }).then((next) =>
+      setResult((previous) =>
+        previous?.status === 'found' && next.status !== 'found' ? previous : next,
+      ),
     );
-  }
-
-  const handleMount = useEffectEvent(updateDefaultStation);
-  useEffect(() => handleMount(), []);
-  useResumeEffect(updateDefaultStation);
+  }, [location, timetable, needsPosition]);
 
   async function showNearestStation(): Promise<void> {
     setIsLocating(true);
