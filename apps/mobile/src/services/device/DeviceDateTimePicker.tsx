@@ -36,6 +36,7 @@ function AndroidPicker({
       is24Hour: true,
       onValueChange: (_event, date) => onConfirm(date.getTime()),
       onDismiss: onCancel,
+      onError: onCancel,
     });
   });
 

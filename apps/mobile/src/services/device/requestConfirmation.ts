@@ -1,0 +1,22 @@
+import { Alert } from 'react-native';
+
+import type { Confirmation } from '../services';
+
+export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
+  const { title, message, cancelLabel, confirmLabel, isDestructive } = confirmation;
+  return new Promise((resolve) => {
+    Alert.alert(
+      title,
+      message,
+      [
+        { text: cancelLabel, style: 'cancel', onPress: () => resolve(false) },
+        {
+          text: confirmLabel,
+          style: isDestructive ? 'destructive' : 'default',
+          onPress: () => resolve(true),
+        },
+      ],
+      { cancelable: true, onDismiss: () => resolve(false) },
+    );
+  });
+}
