@@ -1,22 +1,24 @@
-from collections.abc import Callable
-from functools import wraps
-from threading import Lock
-from typing import TypeVar, cast
+"""A per-process cache. Django's local-memory cache would unpickle a value on every read."""
 
-from django.core.cache import caches
+from collections.abc import Callable
+from threading import Condition
+from typing import Any, TypeVar
+
+from cachetools import TLRUCache, cached
+from django.conf import settings
 
 ResultT = TypeVar("ResultT")
 
 
+def _get_expiry_time(key: object, value: object, now: float) -> float:
+    return now + settings.RESULT_CACHE_SECONDS
+
+
+result_cache: TLRUCache[object, Any] = TLRUCache(maxsize=16, ttu=_get_expiry_time)
+# Threads that find an entry expired wait for the first of them to compute it.
+_condition = Condition()
+
+
 def cache_result(function: Callable[[], ResultT]) -> Callable[[], ResultT]:
-    """Keep the result in the "results" cache: for a few seconds in production, else not at all."""
-    cache_key = f"{function.__module__}.{function.__qualname__}"
-    # Without it, every thread that finds the entry expired would compute the result.
-    lock = Lock()
-
-    @wraps(function)
-    def get_result() -> ResultT:
-        with lock:
-            return cast(ResultT, caches["results"].get_or_set(cache_key, function))
-
-    return get_result
+    """Reuse the result of `function` for RESULT_CACHE_SECONDS. Callers must not modify it."""
+    return cached(result_cache, key=lambda: function, condition=_condition)(function)

@@ -41,7 +41,7 @@ def build_live_boards(now: datetime) -> dict[str, JsonObject]:
 
 
 def _build_arrivals(state: LiveState, now: datetime) -> Iterator[JsonObject]:
-    """Yield the stops that are scheduled up to the window's end and that no train has left yet."""
+    """Yield the stops scheduled up to the window's end whose expected departure is not past."""
     window_start = now.replace(second=0, microsecond=0)
     longest_delay = timedelta(minutes=max(state.delays.values(), default=0))
     stops = StopTime.objects.filter(

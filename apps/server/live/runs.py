@@ -13,7 +13,7 @@ from timetable.models import Operator, Train
 
 RowT = TypeVar("RowT", bound=LiveRow)
 
-# Past half a day, the nearest run would be that of another service date.
+# A row further than this from every run belongs to a date whose timetable is missing.
 MAX_DISTANCE_TO_RUN = timedelta(hours=12)
 
 

@@ -87,14 +87,14 @@ AXES_COOLOFF_TIME = timedelta(minutes=15)
 AXES_CLIENT_IP_CALLABLE = "config.sign_in.get_client_address"
 AXES_VERBOSE = False
 
-CACHES: dict[str, dict[str, object]] = {
-    # The throttle counts in process memory, so that no public request needs Redis.
+# The throttle counts in process memory, so that no public request needs Redis.
+CACHES = {
     "default": {
         "BACKEND": "django.core.cache.backends.locmem.LocMemCache",
         "OPTIONS": {"MAX_ENTRIES": 50_000},
     },
-    "results": {"BACKEND": "django.core.cache.backends.dummy.DummyCache"},
 }
+RESULT_CACHE_SECONDS = 0
 
 # A carrier puts thousands of phones behind one address, and an open board polls once a minute.
 PUBLIC_REQUESTS_PER_MINUTE = env.int("PUBLIC_REQUESTS_PER_MINUTE", default=6000)

@@ -3,7 +3,7 @@
 from django.core.exceptions import ImproperlyConfigured
 
 from config.settings.base import *
-from config.settings.base import CACHES, MIDDLEWARE, NUM_PROXIES, env
+from config.settings.base import MIDDLEWARE, NUM_PROXIES, env
 
 
 def require_variables(*names: str) -> None:
@@ -32,11 +32,7 @@ CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 # The feed's quota is per account, so all worker processes count their requests together.
 FEED_RATE_LIMIT_STORAGE_URL = CELERY_BROKER_URL
 
-CACHES["results"] = {
-    "BACKEND": "django.core.cache.backends.locmem.LocMemCache",
-    "LOCATION": "results",
-    "TIMEOUT": 10,
-}
+RESULT_CACHE_SECONDS = 10
 
 MIDDLEWARE.insert(
     MIDDLEWARE.index("django.middleware.security.SecurityMiddleware") + 1,

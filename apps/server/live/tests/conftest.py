@@ -1,6 +1,6 @@
 import pytest
-from django.core.cache import caches
 
+from config.caching import result_cache
 from feed.tests.live_feed import LiveFeed, build_instant
 from live.refresh import refresh_delays
 
@@ -18,10 +18,9 @@ def set_clock(time_machine):
 
 @pytest.fixture
 def enable_result_cache(settings):
-    backend = "django.core.cache.backends.locmem.LocMemCache"
-    results_cache = {"BACKEND": backend, "LOCATION": "results", "TIMEOUT": 10}
-    settings.CACHES = {**settings.CACHES, "results": results_cache}
-    caches["results"].clear()
+    settings.RESULT_CACHE_SECONDS = 600
+    yield
+    result_cache.clear()
 
 
 @pytest.fixture

@@ -1,6 +1,8 @@
-from contextlib import suppress
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import closing, suppress
 
 import pytest
+from django.db import connection
 
 from feed import paths
 from feed.errors import FeedError
@@ -137,3 +139,19 @@ class TestAlerts:
             refresh_alerts(feed)
 
         assert ServiceAlert.objects.get().operator == "HSR"
+
+
+@pytest.mark.django_db(transaction=True)
+def test_overlapping_refreshes_store_each_row_once(feed):
+    create_stopping_train("101", "10:00")
+    feed.set_stop_rows(build_stop_row("101", "1000", Platform="1"))
+
+    def refresh_in_thread():
+        with closing(connection):
+            refresh_delays(feed)
+
+    with ThreadPoolExecutor() as executor:
+        for future in [executor.submit(refresh_in_thread) for _ in range(4)]:
+            future.result()
+
+    assert StopStatus.objects.count() == 1

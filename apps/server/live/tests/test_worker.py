@@ -36,13 +36,8 @@ def run_redis(port):
 
 
 @pytest.fixture
-def redis_port(unused_tcp_port):
-    return unused_tcp_port
-
-
-@pytest.fixture
-def redis_url(redis_port):
-    return f"redis://127.0.0.1:{redis_port}/0"
+def redis_url(unused_tcp_port):
+    return f"redis://127.0.0.1:{unused_tcp_port}/0"
 
 
 @pytest.fixture
@@ -88,14 +83,14 @@ def assert_delay_is_served(client, redis_url, feed_server):
     return poll_and_assert
 
 
-def test_worker_copies_a_delay_from_the_feed_to_the_board(redis_port, assert_delay_is_served):
-    with run_redis(redis_port):
+def test_worker_copies_a_delay_from_the_feed_to_the_board(unused_tcp_port, assert_delay_is_served):
+    with run_redis(unused_tcp_port):
         assert_delay_is_served(4)
 
 
-def test_worker_resumes_after_a_redis_outage(redis_port, assert_delay_is_served):
-    with run_redis(redis_port):
+def test_worker_resumes_after_a_redis_outage(unused_tcp_port, assert_delay_is_served):
+    with run_redis(unused_tcp_port):
         assert_delay_is_served(4)
 
-    with run_redis(redis_port):
+    with run_redis(unused_tcp_port):
         assert_delay_is_served(9)
