@@ -13,12 +13,13 @@ from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework.exceptions import AuthenticationFailed, ValidationError
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.throttling import AnonRateThrottle, BaseThrottle
+from rest_framework.throttling import BaseThrottle
 from rest_framework.views import APIView
 from rest_framework_simplejwt.serializers import TokenObtainPairSerializer, TokenRefreshSerializer
 from rest_framework_simplejwt.views import TokenObtainPairView, TokenRefreshView
 
 from config.errors import describe_errors
+from config.throttling import PublicRateThrottle
 
 MAX_USERNAME_LENGTH = 150
 
@@ -61,7 +62,7 @@ class StaffTokenView(TokenObtainPairView):
     """Exchange a staff member's username and password for an access and a refresh token."""
 
     serializer_class = StaffCredentialsSerializer
-    throttle_classes = (AnonRateThrottle, LockoutThrottle)
+    throttle_classes = (PublicRateThrottle, LockoutThrottle)
 
 
 @extend_schema_view(

@@ -63,6 +63,4 @@ def test_live_polling_can_be_disabled():
 
 
 def test_public_request_limit_is_configurable():
-    settings = load_settings(PUBLIC_REQUESTS_PER_MINUTE="120")
-
-    assert settings.REST_FRAMEWORK["DEFAULT_THROTTLE_RATES"] == {"anon": "120/minute"}
+    assert load_settings(PUBLIC_REQUESTS_PER_MINUTE="120").PUBLIC_REQUESTS_PER_MINUTE == 120

@@ -1,6 +1,5 @@
 import pytest
 from django.core.cache import cache
-from rest_framework.throttling import AnonRateThrottle
 
 pytestmark = pytest.mark.django_db
 
@@ -9,8 +8,9 @@ OTHER_ADDRESS = "192.0.2.2"
 
 
 @pytest.fixture(autouse=True)
-def reach_limit(db, client, monkeypatch):
-    monkeypatch.setitem(AnonRateThrottle.THROTTLE_RATES, "anon", "1/minute")
+def reach_limit(db, client, settings, time_machine):
+    settings.PUBLIC_REQUESTS_PER_MINUTE = 1
+    time_machine.move_to("2027-01-08T10:00:15+08:00", tick=False)
     cache.clear()
     client.get("/health", REMOTE_ADDR=RIDER_ADDRESS)
 
@@ -25,7 +25,13 @@ def test_request_over_the_limit_is_429(client, path):
 def test_response_says_when_to_retry(client):
     response = client.get("/health", REMOTE_ADDR=RIDER_ADDRESS)
 
-    assert 0 < int(response["Retry-After"]) <= 60
+    assert response["Retry-After"] == "45"
+
+
+def test_limit_resets_in_the_next_minute(client, time_machine):
+    time_machine.shift(45)
+
+    assert client.get("/health", REMOTE_ADDR=RIDER_ADDRESS).status_code == 200
 
 
 def test_each_address_has_its_own_limit(client):
