@@ -84,6 +84,9 @@ export function StackHeader({ title, subtitle, actions }: StackHeaderProps): Rea
         </Column>
       ),
       headerRight: actionRow && (() => actionRow),
+      // iOS 26 would draw its glass capsule behind buttons that have their own background.
+      unstable_headerRightItems:
+        actionRow && (() => [{ type: 'custom', element: actionRow, hidesSharedBackground: true }]),
     });
   }, [navigation, title, subtitle, actions, maxWidth]);
 
