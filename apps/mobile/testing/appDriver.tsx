@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { DevApp } from '../dev/DevApp';
@@ -34,6 +34,8 @@ async function applyChange(change: () => void) {
 }
 
 export async function launchApp(services = createTestServices()) {
+  // Preferences that a test has just set must reach storage before the app reads it.
+  await jest.advanceTimersByTimeAsync(0);
   render(<DevApp services={services} />);
   await waitUntilIdle();
   return services;
@@ -64,6 +66,11 @@ export async function resumeApp(time: string, date?: string) {
 
 export async function pressControl(name: string | RegExp, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
+  await waitUntilIdle();
+}
+
+export async function answerConfirmation(title: string, answer: string) {
+  fireEvent.press(within(screen.getByLabelText(title)).getByRole('button', { name: answer }));
   await waitUntilIdle();
 }
 

@@ -11,6 +11,7 @@ import type { TimetableSnapshot } from '../src/api/generated';
 import { createJourney } from '../src/domain/journey';
 
 export const TODAY = '2027-01-08';
+export const TOMORROW = '2027-01-09';
 
 export const RUIFANG = 'TRA-7360';
 export const NANGANG = 'TRA-0980';
@@ -102,15 +103,18 @@ export function buildTestSnapshot(
   };
 }
 
-/** The first route of a search, by default Ruifang to Tainan today from 09:00. */
+export function buildTestTimetable(...args: Parameters<typeof buildTestSnapshot>) {
+  return createTimetable(buildTestSnapshot(...args));
+}
+
+/** By default Ruifang to Tainan today from 09:00. */
+export function buildTestQuery(overrides: Partial<RouteQuery> = {}) {
+  return buildQuery({ fromId: RUIFANG, toId: TAINAN, date: TODAY, time: '09:00', ...overrides });
+}
+
+/** The first route of `buildTestQuery(overrides)`. */
 export function buildJourney(overrides: Partial<RouteQuery> = {}, snapshot = buildTestSnapshot()) {
   const timetable = createTimetable(snapshot);
-  const query = buildQuery({
-    fromId: RUIFANG,
-    toId: TAINAN,
-    date: TODAY,
-    time: '09:00',
-    ...overrides,
-  });
+  const query = buildTestQuery(overrides);
   return createJourney(timetable, query, searchRoutes(timetable, query).routes[0]);
 }
