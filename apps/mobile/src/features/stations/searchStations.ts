@@ -1,91 +1,97 @@
-import {
-  getStation,
-  OPERATORS,
-  type Line,
-  type Operator,
-  type Station,
-  type Timetable,
-} from '@twinrail/planner';
+import { getStation, type Line, type Station, type Timetable } from '@twinrail/planner';
 import { uniq } from 'es-toolkit/array';
 
-import { normalizeName, toPhoneticKey } from './normalizeName';
+import { toPhoneticKey } from './normalizeName';
+import { listStems, parseSearchText, type StationQuery } from './parseSearchText';
 import { getStationIndex, type StationEntry } from './stationIndex';
 
-/** Matches a half-typed "station" too, so that the list does not empty on the way. */
-const STATION_SUFFIX =
-  /(火?车?站|火?车|(main|train|railway|rail)?(stn|st(a(t(i(on?)?)?)?)?)|main)$/;
-
-const OPERATOR_WORDS: Record<Operator, RegExp> = {
-  HSR: /高铁|^t?hsr|t?hsr$|highspeed(rail)?/,
-  TRA: /台铁|^tra|tra$/,
-};
+const CODE_LENGTH = 4;
 
 export interface LineSection {
   line: Line;
   stations: Station[];
 }
 
-function matchByName(entries: StationEntry[], term: string): StationEntry[] {
-  const exactMatches = entries.filter(
-    ({ station, names }) => names.includes(term) || station.code === term.padStart(4, '0'),
-  );
-  return [
-    ...exactMatches,
-    ...entries.filter(({ station, names }) =>
-      [...names, station.code].some((name) => name.startsWith(term)),
-    ),
+/** The stations named `term`, or else those whose name has `term` as another romanisation. */
+function matchWholeName(entries: StationEntry[], term: string): StationEntry[] {
+  const exactMatches = entries.filter(({ names }) => names.includes(term));
+  if (exactMatches.length > 0) return exactMatches;
+
+  const key = toPhoneticKey(term);
+  return entries.filter(({ phoneticKey }) => phoneticKey === key);
+}
+
+/** A short phonetic key fits dozens of names, so it applies only when the spelling fits none. */
+function matchPartialName(entries: StationEntry[], term: string): StationEntry[] {
+  const spellingMatches = [
+    ...entries.filter(({ names }) => names.some((name) => name.startsWith(term))),
     ...entries.filter(({ names }) => names.some((name) => name.includes(term))),
   ];
+  if (spellingMatches.length > 0) return spellingMatches;
+
+  const key = toPhoneticKey(term);
+  return entries.filter(({ phoneticKey }) => phoneticKey.startsWith(key));
 }
 
-function matchBySound(entries: StationEntry[], term: string): StationEntry[] {
-  const key = toPhoneticKey(term);
+function matchCode(entries: StationEntry[], term: string): StationEntry[] {
+  const code = term.padStart(CODE_LENGTH, '0');
   return [
-    ...entries.filter(({ phoneticKey }) => phoneticKey === key),
-    ...entries.filter(({ phoneticKey }) => phoneticKey.startsWith(key)),
+    ...entries.filter(({ station }) => station.code === code),
+    ...entries.filter(({ station }) => station.code.startsWith(term)),
   ];
 }
 
-/** Stations that serve the named place under another name: Xinwuri for Taichung, Zuoying for Kaohsiung. */
-function matchByPlace(entries: StationEntry[], term: string): StationEntry[] {
-  const namedEntries = entries.filter(({ names }) => names.includes(term));
-  const hasHighSpeedStation = namedEntries.some(({ station }) => station.operator === 'HSR');
-  return entries.filter(
-    ({ station, cityNames }) =>
-      namedEntries.some(({ pairedStationId }) => pairedStationId === station.id) ||
-      (station.operator === 'HSR' &&
-        !hasHighSpeedStation &&
-        cityNames.some((city) => city.startsWith(term))),
+/** Stations that serve the named city under another name: Xinwuri for Taichung, Zuoying for Kaohsiung. */
+function matchCity(
+  entries: StationEntry[],
+  term: string,
+  namedEntries: StationEntry[],
+): StationEntry[] {
+  const pairedEntries = entries.filter(({ station }) =>
+    namedEntries.some(({ pairedStationId }) => pairedStationId === station.id),
   );
+  if (namedEntries.some(({ station }) => station.operator === 'HSR')) return pairedEntries;
+
+  const prefixes = [term, ...namedEntries.flatMap(({ names }) => names)];
+  const highSpeedEntries = entries.filter(
+    ({ station, cityNames }) =>
+      station.operator === 'HSR' &&
+      cityNames.some((city) => prefixes.some((prefix) => city.startsWith(prefix))),
+  );
+  return [...pairedEntries, ...highSpeedEntries];
+}
+
+function matchName(entries: StationEntry[], term: string): StationEntry[] {
+  const namedEntries = matchWholeName(entries, term);
+  return [
+    ...namedEntries,
+    ...matchPartialName(entries, term),
+    ...matchCity(entries, term, namedEntries),
+  ];
 }
 
 /** Best match first. */
-function matchEntries(timetable: Timetable, normalizedText: string): StationEntry[] {
-  const phrase = normalizedText.replace(STATION_SUFFIX, '') || normalizedText;
-  const operator = OPERATORS.find((candidate) => OPERATOR_WORDS[candidate].test(phrase));
-  const term = operator ? phrase.replace(OPERATOR_WORDS[operator], '') : phrase;
+function matchEntries(timetable: Timetable, { term, operator }: StationQuery): StationEntry[] {
   const entries = getStationIndex(timetable).filter(
     ({ station }) => !operator || station.operator === operator,
   );
+  const matches = /^\d+$/.test(term) ? matchCode(entries, term) : matchName(entries, term);
+  if (matches.length > 0) return matches;
 
-  const nameMatches = matchByName(entries, term);
-  return uniq([
-    ...(nameMatches.length > 0 ? nameMatches : matchBySound(entries, term)),
-    ...matchByPlace(entries, term),
-  ]);
+  const name = listStems(term).find((stem) => matchWholeName(entries, stem).length > 0);
+  return name === undefined ? [] : matchName(entries, name);
 }
 
-/** Groups the matches by line, the best match first. Blank text lists every line in order. */
+/** Groups the matches by line, the best match first. Text with no name lists the lines in order. */
 export function searchStations(timetable: Timetable, text: string): LineSection[] {
-  const normalizedText = normalizeName(text);
-  if (normalizedText === '') {
-    return timetable.snapshot.lines.map((line) => ({
-      line,
-      stations: line.stationIds.map((id) => getStation(timetable, id)),
-    }));
+  const query = parseSearchText(text);
+  if (query.term === '') {
+    return timetable.snapshot.lines
+      .filter(({ operator }) => !query.operator || operator === query.operator)
+      .map((line) => ({ line, stations: line.stationIds.map((id) => getStation(timetable, id)) }));
   }
 
-  const matches = matchEntries(timetable, normalizedText);
+  const matches = uniq(matchEntries(timetable, query));
   return uniq(matches.map(({ line }) => line)).map((line) => ({
     line,
     stations: matches.filter((match) => match.line === line).map(({ station }) => station),
