@@ -1,7 +1,7 @@
 import {
   explainEmptyResult,
-  findNextRoute,
   toInstant,
+  toTaiwanDate,
   type EmptyResultCause,
   type RouteQuery,
   type Timetable,
@@ -20,8 +20,12 @@ import { ScrollView } from 'react-native';
 import { Column, EmptyState, useStackContentStyle } from '../../components';
 import { useLocale } from '../../i18n';
 import { useOpenScreen, useStackNavigation } from '../../navigation';
+import { useNow } from '../../services';
 import { useDelays } from '../delays/useDelays';
-import { describeEmptyResult } from './describeEmptyResult';
+import { TimetablePlaceholder } from '../timetable/TimetablePlaceholder';
+import { useTimetableStore } from '../timetable/timetableStore';
+import { formatEmptyMessage, formatEmptyTitle } from './describeEmptyResult';
+import { findRouteAfterWindow } from './findRouteAfterWindow';
 import { NextRouteOffer } from './NextRouteOffer';
 import { relaxQuery } from './relaxQuery';
 import { SearchNotices } from './SearchNotices';
@@ -36,6 +40,13 @@ const CAUSE_ICONS: Record<EmptyResultCause['kind'], LucideIcon> = {
   tooManyTransfers: RouteOff,
 };
 
+/** The causes that may not hold at a later time. */
+const TIME_DEPENDENT_CAUSES: EmptyResultCause['kind'][] = [
+  'noMoreTrains',
+  'outsideWindow',
+  'tooManyTransfers',
+];
+
 export function EmptyResults({
   timetable,
   query,
@@ -47,18 +58,34 @@ export function EmptyResults({
   const { t } = locale;
   const navigation = useStackNavigation();
   const openScreen = useOpenScreen();
+  const contentStyle = useStackContentStyle();
+  const today = toTaiwanDate(useNow());
   const queryAt = toInstant(query.date, query.time);
   const { delays, alerts } = useDelays([{ depAt: queryAt, arrAt: queryAt }]);
+  const isRefreshPending = useTimetableStore(
+    ({ refreshProgress, refreshFailure }) =>
+      refreshProgress !== null || (refreshFailure !== null && refreshFailure !== 'storageFull'),
+  );
 
   const { cause, message, nextRoute } = useMemo(() => {
     const cause = explainEmptyResult(timetable, query);
-    const isTimeCause = cause.kind === 'noMoreTrains' || cause.kind === 'outsideWindow';
     return {
       cause,
-      message: describeEmptyResult(locale, timetable, query, cause),
-      nextRoute: isTimeCause ? findNextRoute(timetable, query) : undefined,
+      message: formatEmptyMessage(locale, { timetable, query, cause }),
+      nextRoute: TIME_DEPENDENT_CAUSES.includes(cause.kind)
+        ? findRouteAfterWindow(timetable, query)
+        : undefined,
     };
   }, [locale, timetable, query]);
+
+  // The date may be published by now: only a current timetable can tell.
+  if (cause.kind === 'dateNotPublished' && isRefreshPending) {
+    return (
+      <ScrollView contentContainerStyle={contentStyle}>
+        <TimetablePlaceholder />
+      </ScrollView>
+    );
+  }
 
   const relaxation = relaxQuery(query, cause);
   const action = relaxation
@@ -69,13 +96,13 @@ export function EmptyResults({
     : { label: t('results.changeSearch'), onPress: () => navigation.goBack() };
 
   return (
-    <ScrollView contentContainerStyle={useStackContentStyle()}>
+    <ScrollView contentContainerStyle={contentStyle}>
       <Column gap="sm">
         <SearchNotices timetable={timetable} query={query} alerts={alerts} />
       </Column>
       <EmptyState
         icon={CAUSE_ICONS[cause.kind]}
-        title={t(`results.empty.${cause.kind}.title`)}
+        title={formatEmptyTitle(locale, { timetable, query, cause }, today)}
         message={message}
         action={nextRoute ? undefined : action}
       />

@@ -11,12 +11,17 @@ import { useTimetableStore } from '../timetable/timetableStore';
 import { EmptyResults } from './EmptyResults';
 import { ResultsHeader } from './ResultsHeader';
 import { RouteList } from './RouteList';
+import type { Sorting } from './SortSheet';
 import { useRoutePages } from './useRoutePages';
 
-function Results({ timetable, query }: { timetable: Timetable; query: RouteQuery }): ReactNode {
+interface ResultsProps {
+  timetable: Timetable;
+  query: RouteQuery;
+  sorting: Sorting;
+}
+
+function Results({ timetable, query, sorting }: ResultsProps): ReactNode {
   const pages = useRoutePages(timetable, query);
-  const [sortOrder, setSortOrder] = useState<SortOrder>('departure');
-  const sorting = { sortOrder, onSort: setSortOrder };
   const hasRoutes = pages.routes.length > 0;
 
   return (
@@ -42,9 +47,19 @@ export function ResultsScreen({ route }: StackScreenProps<'Results'>): ReactNode
   const contentStyle = useStackContentStyle();
   const current = useTimetableStore((state) => state.current);
   const error = current && findQueryError(current.timetable, query);
+  const [sortOrder, setSortOrder] = useState<SortOrder>('departure');
 
-  if (current && !error)
-    return <Results key={current.snapshot.version} timetable={current.timetable} query={query} />;
+  if (current && !error) {
+    // The key runs the search again for a refreshed timetable, in the same sort order.
+    return (
+      <Results
+        key={current.snapshot.version}
+        timetable={current.timetable}
+        query={query}
+        sorting={{ sortOrder, onSort: setSortOrder }}
+      />
+    );
+  }
 
   return (
     <ScrollView contentContainerStyle={contentStyle}>

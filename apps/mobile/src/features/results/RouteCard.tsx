@@ -7,6 +7,7 @@ import {
   Badge,
   Card,
   Column,
+  IconText,
   Row,
   Text,
   TimeRange,
@@ -19,8 +20,7 @@ import { describeStatus } from '../delays/describeStatus';
 import { describeRoute } from './describeRoute';
 import { DurationBar } from './DurationBar';
 import { getRouteStatus } from './getRouteStatus';
-
-export type RouteTag = 'earliest' | 'last';
+import type { RouteTag } from './routeTags';
 
 interface RouteCardProps {
   timetable: Timetable;

@@ -1,5 +1,4 @@
 import {
-  findLastRoute,
   isDateCovered,
   sortRoutes,
   type Route,
@@ -8,7 +7,7 @@ import {
 } from '@twinrail/planner';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useMemo, type ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import {
   AdBanner,
@@ -21,8 +20,9 @@ import {
 import { useLocale } from '../../i18n';
 import { useDelays } from '../delays/useDelays';
 import { PagingControls } from './PagingControls';
-import { RouteCard, type RouteTag } from './RouteCard';
+import { RouteCard } from './RouteCard';
 import { RouteHighlights } from './RouteHighlights';
+import { findFirstArrival, listLastRoutes, type RouteTag } from './routeTags';
 import type { PageDirection } from './searchAdjacentPage';
 import { SearchNotices } from './SearchNotices';
 import type { Sorting } from './SortSheet';
@@ -31,6 +31,7 @@ import { useOpenRoute } from './useOpenRoute';
 import type { RoutePages } from './useRoutePages';
 
 const FIRST_SCREEN_CARD_COUNT = 6;
+const CARD_GAP = 10;
 
 /** The paging controls sit between the main list and the other routes. */
 type ListItem = Route | 'controls';
@@ -42,36 +43,40 @@ interface RouteListProps {
   sorting: Sorting;
 }
 
+/** A `gap` style would be missing from the list's estimates of its item offsets. */
+function CardSeparator(): ReactNode {
+  return <View style={styles.separator} />;
+}
+
 export function RouteList({ timetable, query, pages, sorting }: RouteListProps): ReactNode {
   const { t } = useLocale();
   const { routes, moreRoutes } = pages;
   const { sortOrder } = sorting;
   const { delays, alerts } = useDelays(routes);
   const openRoute = useOpenRoute(timetable, query);
-  const opensAtEnd = query.timeMode === 'arrival';
-  const { listProps, scrollToTop } = useListPosition<ListItem>(opensAtEnd, sortOrder);
+  const opensAtEnd = query.timeMode === 'arrival' && sortOrder === 'departure';
+  const positionProps = useListPosition<ListItem>(routes, sortOrder, opensAtEnd);
 
   const hasPainted = useHasPainted();
-  const lastRoute = useMemo(
-    () => (hasPainted ? findLastRoute(timetable, query) : undefined),
-    [hasPainted, timetable, query],
+  const lastRoutes = useMemo(
+    () => (hasPainted ? listLastRoutes(timetable, query, routes) : []),
+    [hasPainted, timetable, query, routes],
   );
-  const [earliestRoute] = sortRoutes(routes, 'arrival');
+  const firstArrival = findFirstArrival(query, routes);
   const unpublishedMode = query.modes.find((mode) => !isDateCovered(timetable, mode, query.date));
 
   function getTag(route: Route): RouteTag | undefined {
-    if (route.key === lastRoute?.key) return 'last';
-    return route === earliestRoute && routes.length > 1 && !opensAtEnd ? 'earliest' : undefined;
+    if (lastRoutes.some(({ key }) => key === route.key)) return 'last';
+    return route === firstArrival ? 'earliest' : undefined;
   }
 
   function loadPage(direction: PageDirection): void {
     if (!pages.loadPage(direction)) showToast('error', t(`results.noPage.${direction}`));
-    else if (direction === 'earlier') scrollToTop();
   }
 
   return (
     <FlatList<ListItem>
-      {...listProps}
+      {...positionProps}
       data={[
         ...sortRoutes(routes, sortOrder),
         'controls',
@@ -106,12 +111,17 @@ export function RouteList({ timetable, query, pages, sorting }: RouteListProps):
           <RouteHighlights routes={routes} {...sorting} />
         </Column>
       }
+      ListHeaderComponentStyle={styles.header}
+      ItemSeparatorComponent={CardSeparator}
       ListFooterComponent={AdBanner}
       // Cards vary in height, so reaching the end needs all of them laid out.
       initialNumToRender={opensAtEnd ? routes.length + 1 : FIRST_SCREEN_CARD_COUNT}
-      contentContainerStyle={[useStackContentStyle(), styles.content]}
+      contentContainerStyle={useStackContentStyle()}
     />
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: 10 } });
+const styles = StyleSheet.create({
+  header: { paddingBottom: CARD_GAP },
+  separator: { height: CARD_GAP },
+});

@@ -11,6 +11,7 @@ import {
   type RouteQuery,
   type TimeMode,
 } from '@twinrail/planner';
+import { startOfMinute } from 'date-fns/startOfMinute';
 
 const MAX_DAYS_AHEAD = 28;
 const DEFAULT_ARRIVAL_LEAD_HOURS = 3;
@@ -19,7 +20,7 @@ export interface Schedule {
   timeMode: TimeMode;
   /** Null means today. */
   date: IsoDate | null;
-  /** Null means the current time. */
+  /** Null means the default time of `timeMode`. */
   time: ClockTime | null;
 }
 
@@ -31,27 +32,35 @@ export function createSchedule(timeMode: TimeMode, instant: EpochMs): ResolvedSc
   return { timeMode, date: toTaiwanDate(instant), time: toTaiwanTime(instant) };
 }
 
+/** Nobody can arrive by "now", so an arrival defaults to a whole hour a few hours ahead. */
+function getDefaultInstant(timeMode: TimeMode, now: EpochMs): EpochMs {
+  if (timeMode === 'departure') return now;
+  const hourCount = Math.ceil(startOfMinute(now).getTime() / MS_PER_HOUR);
+  return (hourCount + DEFAULT_ARRIVAL_LEAD_HOURS) * MS_PER_HOUR;
+}
+
 /** A date that has passed while the app stayed open becomes today. */
 export function resolveSchedule(
   { timeMode, date, time }: Schedule,
   now: EpochMs,
 ): ResolvedSchedule {
-  const today = toTaiwanDate(now);
+  const defaults = createSchedule(timeMode, getDefaultInstant(timeMode, now));
+  const firstDate = time === null ? defaults.date : toTaiwanDate(now);
   return {
     timeMode,
-    date: date !== null && date > today ? date : today,
-    time: time ?? toTaiwanTime(now),
+    date: date !== null && date > firstDate ? date : firstDate,
+    time: time ?? defaults.time,
   };
 }
 
-/** Nobody can arrive by "now", so that becomes a whole hour a few hours ahead. */
-export function changeTimeMode(schedule: Schedule, timeMode: TimeMode, now: EpochMs): Schedule {
-  if (timeMode === 'departure' || schedule.time !== null) return { ...schedule, timeMode };
-
-  const hourCount = Math.ceil(now / MS_PER_HOUR) + DEFAULT_ARRIVAL_LEAD_HOURS;
-  const suggestion = createSchedule(timeMode, hourCount * MS_PER_HOUR);
-  const keepsDate = schedule.date !== null && schedule.date > suggestion.date;
-  return keepsDate ? { ...suggestion, date: schedule.date } : suggestion;
+/** Applies a picked date or time. Of an arrival, the other part stays as the form showed it. */
+export function changeSchedule(
+  schedule: Schedule,
+  change: { date: IsoDate } | { time: ClockTime },
+  now: EpochMs,
+): Schedule {
+  const base = schedule.timeMode === 'arrival' ? resolveSchedule(schedule, now) : schedule;
+  return { ...base, ...change };
 }
 
 export function getSearchableRange(now: EpochMs): { startAt: EpochMs; endAt: EpochMs } {

@@ -73,10 +73,13 @@ export const results = {
   empty: {
     noMoreTrains: {
       title: 'No more trains today',
+      titleAtNight: 'No more trains until morning',
+      titleOnDate: 'No more trains on {{date}}',
       message: 'The day’s last one is the {{time}}, and it’s too late to catch it.',
     },
     outsideWindow: {
       title: 'No trains at that time',
+      titleForArrival: 'No train gets there by {{time}}',
       message: 'Trains run on this day, but none fits the 6 hours you searched.',
     },
     dateNotPublished: {

@@ -73,10 +73,13 @@ export const results = {
   empty: {
     noMoreTrains: {
       title: '今天沒有班次了',
+      titleAtNight: '深夜已經沒有班次了',
+      titleOnDate: '{{date}}沒有更晚的班次',
       message: '當天末班車 {{time}} 開，已經趕不上了。',
     },
     outsideWindow: {
       title: '這個時段沒有班次',
+      titleForArrival: '沒有班次能在 {{time}} 前抵達',
       message: '當天有車，但都不在查詢的 6 小時內。',
     },
     dateNotPublished: {
