@@ -1,4 +1,3 @@
-import { findQueryError } from '@twinrail/planner';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Pin from 'lucide-react-native/icons/pin';
 import { memo, type ReactNode } from 'react';
@@ -8,7 +7,6 @@ import {
   IconButton,
   reportWrite,
   Row,
-  showToast,
   SwipeToDelete,
   Text,
   Touchable,
@@ -17,33 +15,24 @@ import {
 import { joinDetails, useLocale } from '../../i18n';
 import { useNow } from '../../services';
 import { SPACING } from '../../theme';
-import { getStationIds } from '../results/createQuery';
-import { useRunSearch } from '../results/useRunSearch';
-import { useTimetable } from '../timetable/timetableStore';
 import { describeUsage } from './describeUsage';
-import { reverseSearch, type HistoryEntry, type Search } from './historyEntry';
+import type { HistoryEntry } from './historyEntry';
 import { deleteHistoryEntries, setEntryPinned } from './historyStore';
+import { useRerunSearch } from './useRerunSearch';
 
 export const HistoryRow = memo(function HistoryRow({ entry }: { entry: HistoryEntry }): ReactNode {
   const locale = useLocale();
   const { t, formatEndpoints, formatModes, formatStation } = locale;
   const now = useNow();
-  const timetable = useTimetable();
-  const runSearch = useRunSearch();
+  const { errorMessage, rerunSearch, rerunReversedSearch } = useRerunSearch(entry);
 
   const name = formatEndpoints(entry.from, entry.to);
-  const error = timetable && findQueryError(timetable, getStationIds(entry));
-  const errorMessage = error && t(`plan.error.${error}`);
+  const isValid = errorMessage === undefined;
   const details = joinDetails(
     entry.via && t('rail.via', { station: formatStation(entry.via) }),
     formatModes(entry.modes),
     describeUsage(locale, entry, now),
   );
-
-  function rerunSearch(search: Search): void {
-    if (errorMessage) showToast('error', errorMessage);
-    else runSearch(search);
-  }
 
   function deleteEntry(): void {
     void reportWrite(deleteHistoryEntries([entry]));
@@ -54,11 +43,11 @@ export const HistoryRow = memo(function HistoryRow({ entry }: { entry: HistoryEn
   return (
     <SwipeToDelete name={name} onDelete={deleteEntry}>
       <Row gap={0} style={styles.row}>
-        <Touchable {...deleteAction} onPress={() => rerunSearch(entry)} style={styles.summary}>
-          <Text variant="name" color={error ? 'textMuted' : 'text'}>
+        <Touchable {...deleteAction} onPress={rerunSearch} style={styles.summary}>
+          <Text variant="name" color={isValid ? 'text' : 'textMuted'}>
             {name}
           </Text>
-          <Text variant="secondary" color={error ? 'danger' : 'textMuted'}>
+          <Text variant="secondary" color={isValid ? 'textMuted' : 'danger'}>
             {errorMessage ?? details}
           </Text>
         </Touchable>
@@ -66,7 +55,7 @@ export const HistoryRow = memo(function HistoryRow({ entry }: { entry: HistoryEn
           icon={ArrowLeftRight}
           color="textMuted"
           label={t('history.searchReversed', { name: formatEndpoints(entry.to, entry.from) })}
-          onPress={() => rerunSearch(reverseSearch(entry))}
+          onPress={rerunReversedSearch}
         />
         <IconButton
           icon={Pin}

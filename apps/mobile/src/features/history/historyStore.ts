@@ -36,8 +36,12 @@ export function recordSearch(
   });
 }
 
-export function setEntryPinned(entry: HistoryEntry, pinned: boolean): Promise<void> {
-  return mutateRecords((writer) => putWithinLimit(writer, { ...entry, pinned }));
+export function setEntryPinned({ id }: HistoryEntry, pinned: boolean): Promise<void> {
+  return mutateRecords(async (writer) => {
+    // A write queued before this one may have changed or deleted the entry.
+    const entry = writer.records.find((record) => record.id === id);
+    if (entry) await putWithinLimit(writer, { ...entry, pinned });
+  });
 }
 
 export function deleteHistoryEntries(entries: readonly HistoryEntry[]): Promise<void> {

@@ -8,7 +8,7 @@ import { useLocale } from '../../i18n';
 import { useNow } from '../../services';
 import { SPACING } from '../../theme';
 import type { HistoryEntry } from '../history/historyEntry';
-import { useRunSearch } from '../results/useRunSearch';
+import { useRerunSearch } from '../history/useRerunSearch';
 
 interface PinnedRouteRowProps {
   entry: HistoryEntry;
@@ -19,12 +19,12 @@ interface PinnedRouteRowProps {
 export function PinnedRouteRow({ entry, nextRoute }: PinnedRouteRowProps): ReactNode {
   const { t, formatEndpoints, formatCountdown, formatStation } = useLocale();
   const now = useNow();
-  const runSearch = useRunSearch();
+  const { errorMessage, rerunSearch } = useRerunSearch(entry);
   // After a resume the previous result can have left before the new one is computed.
   const route = nextRoute && nextRoute.depAt >= now ? nextRoute : undefined;
 
   return (
-    <Touchable onPress={() => runSearch(entry)} style={styles.row}>
+    <Touchable onPress={rerunSearch} style={styles.row}>
       <Row wrap justify="space-between">
         <Text variant="name">{formatEndpoints(entry.from, entry.to)}</Text>
         {route && <Text variant="heading">{toTaiwanTime(route.depAt)}</Text>}
@@ -44,8 +44,8 @@ export function PinnedRouteRow({ entry, nextRoute }: PinnedRouteRowProps): React
           </Text>
         </Row>
       ) : (
-        <Text variant="secondary" color="textMuted">
-          {t(nextRoute === null ? 'plan.pinned.noRoute' : 'plan.pinned.searching')}
+        <Text variant="secondary" color={errorMessage === undefined ? 'textMuted' : 'danger'}>
+          {errorMessage ?? t(nextRoute === null ? 'plan.pinned.noRoute' : 'plan.pinned.searching')}
         </Text>
       )}
     </Touchable>

@@ -9,7 +9,7 @@ import { Button, Row, SegmentedControl, SelectButton } from '../../components';
 import { useLocale } from '../../i18n';
 import { useNow, useServices } from '../../services';
 import {
-  changeTimeMode,
+  changeSchedule,
   DEPART_NOW,
   getSearchableRange,
   resolveSchedule,
@@ -31,14 +31,12 @@ export function ScheduleFields({ schedule, onChange }: ScheduleFieldsProps): Rea
 
   const { timeMode, date, time } = resolveSchedule(schedule, now);
   const isToday = date === toTaiwanDate(now);
-  const isNow = isToday && schedule.time === null;
+  const isNow = timeMode === 'departure' && isToday && schedule.time === null;
 
   function confirmPicker(value: EpochMs): void {
-    onChange(
-      pickerMode === 'date'
-        ? { ...schedule, date: toTaiwanDate(value) }
-        : { ...schedule, time: toTaiwanTime(value) },
-    );
+    const change =
+      pickerMode === 'date' ? { date: toTaiwanDate(value) } : { time: toTaiwanTime(value) };
+    onChange(changeSchedule(schedule, change, now));
     setPickerMode(null);
   }
 
@@ -49,7 +47,7 @@ export function ScheduleFields({ schedule, onChange }: ScheduleFieldsProps): Rea
         values={TIME_MODES}
         selectedValue={timeMode}
         formatValue={(value) => t(`plan.timeMode.${value}`)}
-        onSelect={(value) => onChange(changeTimeMode(schedule, value, now))}
+        onSelect={(value) => onChange({ ...schedule, timeMode: value })}
       />
       <Row wrap>
         <SelectButton
