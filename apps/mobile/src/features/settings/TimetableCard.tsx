@@ -2,7 +2,7 @@ import { toTaiwanDate, toTaiwanTime } from '@twinrail/planner';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 
-import { Button, Card, Column, FieldError, LeaderRow } from '../../components';
+import { Button, Card, Column, FieldError, LeaderRow, showToast } from '../../components';
 import { useLocale } from '../../i18n';
 import { useServices } from '../../services';
 import { SampleTimetableTag } from '../timetable/TimetableNotices';
@@ -13,6 +13,12 @@ export function TimetableCard(): ReactNode {
   const services = useServices();
   const { current, refreshProgress, refreshFailure } = useTimetableStore();
   const isRefreshing = refreshProgress !== null;
+
+  async function updateTimetable(): Promise<void> {
+    await refreshTimetable(services);
+    if (useTimetableStore.getState().refreshFailure === null)
+      showToast('success', t('settings.timetable.upToDate'));
+  }
 
   return (
     <Card isPadded>
@@ -46,7 +52,7 @@ export function TimetableCard(): ReactNode {
           icon={RefreshCw}
           label={t(isRefreshing ? 'settings.timetable.refreshing' : 'settings.timetable.refresh')}
           disabled={isRefreshing}
-          onPress={() => void refreshTimetable(services)}
+          onPress={() => void updateTimetable()}
         />
         <SampleTimetableTag />
       </Column>

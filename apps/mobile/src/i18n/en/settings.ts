@@ -18,6 +18,7 @@ export const settings = {
     coveredUntil: '{{operator}} trains until',
     none: 'None yet',
     refresh: 'Update timetable',
+    upToDate: 'Your timetable is up to date',
     refreshing: 'Updating…',
   },
   about: 'About',

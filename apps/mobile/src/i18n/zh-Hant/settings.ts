@@ -18,6 +18,7 @@ export const settings = {
     coveredUntil: '{{operator}}班次至',
     none: '尚無資料',
     refresh: '更新時刻表',
+    upToDate: '時刻表已是最新版本',
     refreshing: '更新中…',
   },
   about: '關於',
