@@ -17,6 +17,9 @@ import { TabNavigator } from './TabNavigator';
 const MIN_TARGET_SIZE = 44;
 const CONTROL_ROLES = /^(button|checkbox|link|radio|switch|tab)$/;
 
+// The one test opens 20 screens.
+jest.setTimeout(180_000);
+
 async function closeScreens(screenCount = 1) {
   const { navigation } = screen.UNSAFE_getByType(TabNavigator).props;
   act(() => navigation.pop(screenCount));

@@ -10,6 +10,7 @@ type Counter = z.infer<typeof schema>;
 
 const FIRST = { id: 'a', count: 1 };
 const SECOND = { id: 'b', count: 2 };
+const MANY_RECORDS = range(45).map((count) => ({ id: String(count), count }));
 
 function createStore(name = 'counter') {
   return createRecordStore({ name, formatVersion: 1, schema });
@@ -72,6 +73,23 @@ describe('writing', () => {
   });
 });
 
+describe('updating every record', () => {
+  it('stores the changes of more records than fit in one batch', async () => {
+    await saveRecords(createStore(), ...MANY_RECORDS);
+
+    await createStore().updateRecords((record) => ({ ...record, count: record.count + 1 }));
+
+    expect((await loadState()).records.map(({ count }) => count)).toEqual(range(1, 46));
+  });
+
+  it('does not write an unchanged record', async () => {
+    await saveRecords(createStore(), FIRST);
+    rejectWritesAfter(0);
+
+    await expect(createStore().updateRecords((record) => record)).resolves.toBeUndefined();
+  });
+});
+
 describe('a failed write', () => {
   it('does not add the record to the state', async () => {
     const store = createStore();
@@ -107,10 +125,9 @@ describe('a failed write', () => {
 
 describe('loading', () => {
   it('reads more records than fit in one batch', async () => {
-    const records = range(45).map((count) => ({ id: String(count), count }));
-    await saveRecords(createStore(), ...records);
+    await saveRecords(createStore(), ...MANY_RECORDS);
 
-    expect((await loadState()).records).toEqual(records);
+    expect((await loadState()).records).toEqual(MANY_RECORDS);
   });
 
   it('ignores a store whose name starts the same', async () => {

@@ -1,7 +1,7 @@
-import { hash } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { range } from 'es-toolkit/math';
 
+import { hashText } from '../../../testing/hashText';
 import {
   readAllItems,
   rejectWritesAfter,
@@ -20,10 +20,6 @@ const NEW_CACHE = {
 const CHUNK_COUNT = encodeChunks(NEW_CACHE.snapshot).length;
 /** The chunks, then the manifest. */
 const WRITE_COUNT = CHUNK_COUNT + 1;
-
-async function hashText(text: string) {
-  return hash('sha256', text);
-}
 
 async function listChunkKeys() {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('timetableChunk:'));

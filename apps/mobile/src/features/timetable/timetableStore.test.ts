@@ -1,9 +1,9 @@
-import { hash } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { MS_PER_DAY, MS_PER_HOUR } from '@twinrail/planner';
 
 import { createFakeServer } from '../../../testing/createFakeServer';
 import { createOpenResponse } from '../../../testing/createOpenResponse';
+import { hashText } from '../../../testing/hashText';
 import { resetStores } from '../../../testing/resetStores';
 import { readAllItems, rejectWritesAfter, restoreWrites } from '../../../testing/storageFaults';
 import { buildTestSnapshot, getInstant, TRAINS } from '../../../testing/testNetwork';
@@ -27,7 +27,7 @@ function createServices() {
     server,
     api: createApiClient('https://api.example', server.transport),
     clock: { now: jest.fn(() => FIRST_LAUNCH_AT) },
-    hashText: async (text: string) => hash('sha256', text),
+    hashText,
   };
 }
 
@@ -141,12 +141,12 @@ describe('with a cache of an older version', () => {
   });
 
   it('starts no refresh while another is writing', async () => {
-    async function hashText(text: string) {
+    async function refreshAndHashText(text: string) {
       await refreshTimetable(services);
-      return services.hashText(text);
+      return hashText(text);
     }
 
-    await refreshTimetable({ ...services, hashText });
+    await refreshTimetable({ ...services, hashText: refreshAndHashText });
 
     expect(services.server.countRequests('/timetable')).toBe(1);
   });
