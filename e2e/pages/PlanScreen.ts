@@ -1,0 +1,49 @@
+import type { Station } from '../support/stations';
+import { Screen } from './Screen';
+
+export interface Search {
+  from: Station;
+  to: Station;
+  via?: Station;
+  timeMode?: 'departure' | 'arrival';
+  /** YYYY-MM-DD */
+  date?: string;
+  /** HH:MM */
+  time?: string;
+}
+
+export class PlanScreen extends Screen {
+  readonly searchButton = this.getButton(this.t('plan.search'));
+
+  /** The form also paints briefly before a first download, but without this heading. */
+  async waitUntilLoaded(): Promise<void> {
+    await this.getHeading(this.t('plan.pinned.title')).waitFor();
+  }
+
+  /** Fields that `search` leaves out keep their values. */
+  async fillForm({ from, to, via, timeMode, date, time }: Search): Promise<void> {
+    await this.waitUntilLoaded();
+    await this.getValueButton(this.t('plan.label.from')).click();
+    await this.pickStation(from);
+    await this.getValueButton(this.t('plan.label.to')).click();
+    await this.pickStation(to);
+    if (via) {
+      await this.getButton(this.t('plan.addVia')).click();
+      await this.pickStation(via);
+    }
+    if (timeMode) await this.getRadio(this.t(`plan.timeMode.${timeMode}`)).click();
+    if (date) {
+      await this.getValueButton(this.t('plan.date')).click();
+      await this.pickDateOrTime(date);
+    }
+    if (time) {
+      await this.getValueButton(this.t('plan.time')).click();
+      await this.pickDateOrTime(time);
+    }
+  }
+
+  async runSearch(search: Search): Promise<void> {
+    await this.fillForm(search);
+    await this.searchButton.click();
+  }
+}
