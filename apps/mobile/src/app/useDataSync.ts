@@ -2,9 +2,13 @@ import { useEffect } from 'react';
 
 import { useIsOnline } from '../api/useConnectionState';
 import { reportWrite, useHasPainted } from '../components';
-import { loadAlarms } from '../features/alarms/alarmStore';
+import { loadAlarms, useAlarmStore } from '../features/alarms/alarmStore';
 import { reconcileAlarms } from '../features/alarms/reconcileAlarms';
-import { applyTimetableToBookings, loadBookings } from '../features/bookings/bookingStore';
+import {
+  applyTimetableToBookings,
+  loadBookings,
+  useBookingStore,
+} from '../features/bookings/bookingStore';
 import { loadHistory } from '../features/history/historyStore';
 import {
   loadCachedTimetable,
@@ -20,12 +24,17 @@ import { useResumeEffect, useServices, type Services } from '../services';
 async function syncRecords(services: Services): Promise<void> {
   await Promise.all([loadHistory(), loadTrips(), loadBookings(), loadAlarms()]);
 
+  // A store that failed to load says so on its own screen, and is tried again on resume.
   const timetable = useTimetableStore.getState().current?.timetable;
-  if (timetable) {
+  if (timetable && useTripStore.getState().status === 'ready') {
     await reportWrite(applyTimetableToTrips(timetable, services.clock.now()));
+  }
+  if (useAlarmStore.getState().status === 'ready') {
+    await reportWrite(reconcileAlarms(services, useTripStore.getState().records));
+  }
+  if (timetable && useBookingStore.getState().status === 'ready') {
     await reportWrite(applyTimetableToBookings(timetable, services.clock.now()));
   }
-  await reportWrite(reconcileAlarms(services, useTripStore.getState().records));
 }
 
 /** Reads storage after the first paint, and keeps its contents current from then on. */

@@ -68,5 +68,5 @@ export function TrainBadge({
 }
 
 const styles = StyleSheet.create({
-  badge: { paddingHorizontal: 7, paddingVertical: 3, borderRadius: RADIUS.badge },
+  badge: { paddingHorizontal: 6, paddingVertical: 3, borderRadius: RADIUS.badge },
 });

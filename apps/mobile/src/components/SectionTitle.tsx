@@ -14,7 +14,7 @@ export function SectionTitle({ children }: { children: string }): ReactNode {
 
 const styles = StyleSheet.create({
   title: {
-    paddingTop: SPACING.md,
+    paddingTop: 14,
     paddingHorizontal: 2,
     letterSpacing: 0.6,
     textTransform: 'uppercase',

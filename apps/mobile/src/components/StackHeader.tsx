@@ -11,7 +11,12 @@ import { Text } from './Text';
 
 /** The back button and the header's own margins. */
 const RESERVED_WIDTH = 80;
-const MIN_WIDTH_FOR_BUTTON_LABELS = 360;
+/** An icon button and a labelled one. */
+const LABELLED_ACTIONS_WIDTH = 140;
+/** The mean width of a Latin letter at the title's full size. */
+const TITLE_CHARACTER_WIDTH = 8.6;
+/** A short title still needs room for its subtitle. */
+const MIN_TITLE_LENGTH = 16;
 
 const TITLE_TEXT_PROPS = {
   numberOfLines: 1,
@@ -36,8 +41,7 @@ interface StackHeaderProps {
 }
 
 function HeaderButton({ button, label, ...props }: HeaderAction): ReactNode {
-  const isNarrow = useIsNarrow(MIN_WIDTH_FOR_BUTTON_LABELS);
-  if (!button || isNarrow) return <IconButton label={label} {...props} />;
+  if (!button) return <IconButton label={label} {...props} />;
   return (
     <Button
       size="compact"
@@ -56,6 +60,11 @@ export function StackHeader({ title, subtitle, actions }: StackHeaderProps): Rea
   // The native header does not shrink a custom title to fit beside the actions.
   const maxWidth = useWindowDimensions().width - RESERVED_WIDTH - actionsWidth;
 
+  // A long title first takes the room of the buttons' labels, and then gets smaller.
+  const titleWidth = Math.max(title.length, MIN_TITLE_LENGTH) * TITLE_CHARACTER_WIDTH;
+  const hidesButtonLabels = useIsNarrow(RESERVED_WIDTH + titleWidth + LABELLED_ACTIONS_WIDTH);
+  const titleVariant = title.length * TITLE_CHARACTER_WIDTH > maxWidth ? 'secondaryStrong' : 'name';
+
   useLayoutEffect(() => {
     const actionRow = actions && (
       <Row
@@ -64,7 +73,11 @@ export function StackHeader({ title, subtitle, actions }: StackHeaderProps): Rea
         onLayout={({ nativeEvent }) => setActionsWidth(nativeEvent.layout.width)}
       >
         {actions.map((action, index) => (
-          <HeaderButton key={index} {...action} />
+          <HeaderButton
+            key={index}
+            {...action}
+            button={hidesButtonLabels ? undefined : action.button}
+          />
         ))}
       </Row>
     );
@@ -73,7 +86,7 @@ export function StackHeader({ title, subtitle, actions }: StackHeaderProps): Rea
       title,
       headerTitle: () => (
         <Column style={{ maxWidth }}>
-          <Text {...TITLE_TEXT_PROPS} role="heading" variant="name">
+          <Text {...TITLE_TEXT_PROPS} role="heading" variant={titleVariant} ellipsizeMode="middle">
             {title}
           </Text>
           {subtitle !== undefined && (
@@ -88,7 +101,7 @@ export function StackHeader({ title, subtitle, actions }: StackHeaderProps): Rea
       unstable_headerRightItems:
         actionRow && (() => [{ type: 'custom', element: actionRow, hidesSharedBackground: true }]),
     });
-  }, [navigation, title, subtitle, actions, maxWidth]);
+  }, [navigation, title, subtitle, actions, maxWidth, hidesButtonLabels, titleVariant]);
 
   return null;
 }

@@ -13,7 +13,7 @@ interface TrainSequenceProps {
 
 export function TrainSequence({ trains, isMuted }: TrainSequenceProps): ReactNode {
   return (
-    <Row wrap gap={2}>
+    <Row wrap gap={1}>
       {trains.map((train, index) => (
         <Fragment key={index}>
           {index > 0 && <Icon icon={ChevronRight} size={12} />}
