@@ -10,6 +10,7 @@ import {
 } from '../../../testing/appDriver';
 import { buildSearch, REMOVED_STATION } from '../../../testing/buildSearch';
 import { createTestServices, setClock } from '../../../testing/createTestServices';
+import { rejectWritesAfter } from '../../../testing/storageFaults';
 import { NANGANG, RUIFANG, TAOYUAN, TOMORROW, ZHONGLI } from '../../../testing/testNetwork';
 import { recordSearch } from './historyStore';
 
@@ -42,6 +43,15 @@ describe('History', () => {
       'Nangang → Taoyuan',
       'Zhongli → Ruifang',
     ]);
+  });
+
+  it('tells the rider when a pin cannot be stored', async () => {
+    await openHistory();
+    rejectWritesAfter(0);
+
+    await pressControl('Pin Ruifang → Tainan');
+
+    expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
   });
 
   it('runs an entry again for today at the current time', async () => {

@@ -143,7 +143,7 @@ describe('Options', () => {
     await pressControl(/^Options/);
 
     await pressControl('High-speed (HSR)', 'checkbox');
-    fireEvent(screen.getByRole('switch', { name: /IC cards/ }), 'valueChange', true);
+    fireEvent(screen.getByLabelText(/IC cards/), 'valueChange', true);
     await pressControl('10 minutes', 'radio');
     await pressControl('Done');
     await pressControl('Search');
