@@ -6,9 +6,10 @@ import { Fragment, useMemo, type ReactNode } from 'react';
 import { Card, Divider, Icon, Row, Text } from '../../components';
 import { getTrainId } from '../../domain/train';
 import { useLocale } from '../../i18n';
-import { createStyles, SPACING } from '../../theme';
+import { createStyles } from '../../theme';
 import { ArrivalRow } from './ArrivalRow';
 import type { BoardRow } from './boardRows';
+import { EmptyColumn } from './EmptyColumn';
 import { findHeading } from './findHeading';
 
 interface BoardColumnProps {
@@ -41,9 +42,7 @@ export function BoardColumn({ timetable, station, direction, rows }: BoardColumn
         )}
       </Row>
       {rows.length === 0 && (
-        <Text variant="secondary" color="textMuted" style={styles.empty}>
-          {t('live.noTrains')}
-        </Text>
+        <EmptyColumn timetable={timetable} station={station} direction={direction} />
       )}
       {rows.map((row) => (
         <Fragment key={`${getTrainId(row)}-${row.scheduledAt}`}>
@@ -57,5 +56,4 @@ export function BoardColumn({ timetable, station, direction, rows }: BoardColumn
 
 const useStyles = createStyles((colors) => ({
   header: { padding: 10, backgroundColor: colors.surfaceMuted },
-  empty: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xxl, textAlign: 'center' },
 }));

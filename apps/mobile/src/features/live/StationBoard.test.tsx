@@ -92,6 +92,14 @@ describe('rows', () => {
     expect(screen.getByLabelText(/^Nangang, arrives 10:20/)).toBeOnTheScreen();
   });
 
+  it('gives the time of the next train in an empty column', async () => {
+    await openBoard();
+
+    await resumeApp('23:00');
+
+    expect(screen.getByLabelText('Northbound')).toHaveTextContent(/Next: 09:14 tomorrow/);
+  });
+
   it('stacks the two columns at 200% text', async () => {
     function areColumnsSideBySide() {
       let ancestor = screen.getByLabelText('Northbound');

@@ -3,7 +3,7 @@ import { buildTimetable, buildTrain, type TrainFixture } from '@twinrail/planner
 
 import { getInstant, TODAY } from '../../../testing/testNetwork';
 import type { LiveArrival } from '../../api/generated';
-import { findRowStop, listLiveRows, listScheduledRows } from './boardRows';
+import { findNextTrainAt, findRowStop, listLiveRows, listScheduledRows } from './boardRows';
 
 describe('listScheduledRows', () => {
   function listRowsAt(time: string, trains: TrainFixture[]) {
@@ -35,6 +35,30 @@ describe('listScheduledRows', () => {
     const [row] = listRowsAt('09:00', [buildTrain('1', { A: '09:00', B: '09:30' })]);
 
     expect(row.delayMinutes).toBeNull();
+  });
+});
+
+describe('findNextTrainAt', () => {
+  function findNextSouthbound(...trains: TrainFixture[]) {
+    const timetable = buildTimetable(trains);
+    return findNextTrainAt(timetable, getStation(timetable, 'B'), 'S', getInstant('01:00'));
+  }
+
+  it('finds the first train of the morning', () => {
+    const nextTrainAt = findNextSouthbound(
+      buildTrain('1', { B: '06:00', C: '06:30' }),
+      buildTrain('2', { B: '05:32', C: '06:00' }),
+    );
+
+    expect(nextTrainAt).toBe(getInstant('05:32'));
+  });
+
+  it.each([
+    ['runs the other way', buildTrain('1', { B: '05:00', A: '05:30' }, { direction: 'N' })],
+    ['ends here', buildTrain('1', { A: '05:00', B: '05:30' })],
+    ['is cancelled', buildTrain('1', { B: '05:00', C: '05:30' }, { cancelledStopIndexes: [0] })],
+  ])('skips a train that %s', (_description, train) => {
+    expect(findNextSouthbound(train)).toBeUndefined();
   });
 });
 

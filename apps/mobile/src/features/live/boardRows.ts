@@ -1,6 +1,7 @@
 import {
   getTrainType,
   listScheduledArrivals,
+  MS_PER_DAY,
   MS_PER_MINUTE,
   type Direction,
   type EpochMs,
@@ -31,6 +32,19 @@ export function listScheduledRows(
   return listScheduledArrivals(timetable, station.id, now, now + BOARD_WINDOW_MS).map(
     (arrival) => ({ ...arrival, delayMinutes: null, platform: null }),
   );
+}
+
+/** The first train after the board's window, and within a day, that a rider can board. */
+export function findNextTrainAt(
+  timetable: Timetable,
+  station: Station,
+  direction: Direction,
+  now: EpochMs,
+): EpochMs | undefined {
+  return listScheduledArrivals(timetable, station.id, now + BOARD_WINDOW_MS, now + MS_PER_DAY).find(
+    (arrival) =>
+      arrival.direction === direction && !arrival.isCancelled && arrival.terminusId !== station.id,
+  )?.scheduledAt;
 }
 
 export function listLiveRows(

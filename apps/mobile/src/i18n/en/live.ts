@@ -23,6 +23,10 @@ export const live = {
   towards: 'towards {{station}}',
   endsHere: 'ends here',
   noTrains: 'No trains in the next 2 hours',
+  nextTrain: {
+    today: 'Next: {{time}}',
+    tomorrow: 'Next: {{time}} tomorrow',
+  },
   trainNotCached: 'This train isn’t in your timetable yet. Update it in Settings.',
   outdated: {
     title: 'No timetable for today',

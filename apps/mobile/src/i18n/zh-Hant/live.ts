@@ -22,6 +22,10 @@ export const live = {
   towards: '往{{station}}',
   endsHere: '本站終點',
   noTrains: '未來 2 小時沒有列車',
+  nextTrain: {
+    today: '下一班 {{time}}',
+    tomorrow: '下一班 明天 {{time}}',
+  },
   trainNotCached: '你的時刻表還沒有這班車，請到設定更新。',
   outdated: {
     title: '沒有今天的時刻表',
