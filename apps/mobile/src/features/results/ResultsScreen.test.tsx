@@ -85,7 +85,7 @@ describe('A route card', () => {
     });
 
     expect(listRouteCards()[0]).toHaveTextContent(
-      /^09:30.*6 min late · expected 09:36 → 12:51.*Connection at risk/,
+      /^09:30.*6 min late · leaves 09:36.*Connection at risk/,
     );
   });
 });

@@ -1,4 +1,4 @@
-import { toTaiwanTime, type IsoDate, type Route, type Timetable } from '@twinrail/planner';
+import type { IsoDate, Route, Timetable } from '@twinrail/planner';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -16,8 +16,8 @@ import {
 } from '../../components';
 import { joinDetails, joinSpokenDetails, useLocale } from '../../i18n';
 import type { DelayIndex } from '../delays/delayIndex';
-import { describeStatus } from '../delays/describeStatus';
 import { describeRoute } from './describeRoute';
+import { describeRouteStatus } from './describeRouteStatus';
 import { DurationBar } from './DurationBar';
 import { getRouteStatus } from './getRouteStatus';
 import type { RouteTag } from './routeTags';
@@ -44,14 +44,7 @@ export const RouteCard = memo(function RouteCard({
   const { t, formatDuration, formatFare, formatTransfers, formatWait } = locale;
 
   const status = getRouteStatus(timetable, delays, route);
-  const statusDescription = status && describeStatus(locale, status);
-  const expectedTimes =
-    status &&
-    !status.isCancelled &&
-    t('delays.expectedTimes', {
-      departure: toTaiwanTime(status.expectedDepAt),
-      arrival: toTaiwanTime(status.expectedArrAt),
-    });
+  const statusDescription = status && describeRouteStatus(locale, route, status);
   const riskLabel = status?.isConnectionAtRisk && t('route.problem.connectionAtRisk.title');
   const tagLabel = tag && t(`results.tag.${tag}`);
   const hasFare = route.totalFareNtd !== null;
@@ -61,7 +54,6 @@ export const RouteCard = memo(function RouteCard({
       aria-label={joinSpokenDetails(
         describeRoute(locale, route, referenceDate),
         statusDescription?.spokenText,
-        expectedTimes,
         riskLabel,
         tagLabel,
       )}
@@ -81,7 +73,7 @@ export const RouteCard = memo(function RouteCard({
             </Row>
             {statusDescription && (
               <Text variant="secondaryStrong" color="danger">
-                {joinDetails(statusDescription.text, expectedTimes)}
+                {statusDescription.text}
               </Text>
             )}
           </Column>

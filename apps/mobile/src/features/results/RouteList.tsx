@@ -62,7 +62,10 @@ export function RouteList({ timetable, query, pages, sorting }: RouteListProps):
     () => (hasPainted ? listLastRoutes(timetable, query, routes) : []),
     [hasPainted, timetable, query, routes],
   );
-  const firstArrival = findFirstArrival(query, routes);
+  const firstArrival = useMemo(
+    () => findFirstArrival(timetable, query, routes, delays),
+    [timetable, query, routes, delays],
+  );
   const unpublishedMode = query.modes.find((mode) => !isDateCovered(timetable, mode, query.date));
 
   function getTag(route: Route): RouteTag | undefined {

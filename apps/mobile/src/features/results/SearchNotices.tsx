@@ -27,7 +27,7 @@ export function SearchNotices({ timetable, query, alerts }: SearchNoticesProps):
     firstMode && !secondMode && t(`results.onlyMode.${firstMode}`),
     query.viaId !== null &&
       t('rail.via', { station: formatStation(getStation(timetable, query.viaId)) }),
-    query.icCardOnly && t('results.icCardOnly'),
+    query.icCardOnly && query.modes.includes('TRA') && t('results.icCardOnly'),
     query.extraTransferMinutes > 0 &&
       t('results.extraTransferTime', { duration: formatDuration(query.extraTransferMinutes) }),
   );

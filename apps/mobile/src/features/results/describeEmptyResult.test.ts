@@ -45,7 +45,8 @@ describe('formatEmptyTitle', () => {
 
 describe('formatEmptyMessage', () => {
   it.each([
-    ['the last departure', { time: '23:00' }, 'last one is the 10:00'],
+    ['a station with no train that day', { toId: DISTANT_STATION, date: TOMORROW }, 'on this date'],
+    ['the last departure', { time: '23:00' }, 'last train was the 10:00'],
     [
       'the unpublished operator and date',
       { date: '2027-01-20' },
@@ -54,7 +55,7 @@ describe('formatEmptyMessage', () => {
     [
       'the mode and the station that it misses',
       { modes: ['HSR'] },
-      'No HSR train stops at Ruifang',
+      'No HSR train stops at Ruifang.',
     ],
   ])('names %s', (_subject, overrides, expectedText) => {
     expect(formatEmptyMessage(LOCALES.en, buildEmptyResult(overrides))).toContain(expectedText);

@@ -44,11 +44,14 @@ export function formatEmptyMessage(
         operator: t(`rail.operator.${cause.operator}`),
         date: formatDate(query.date),
       });
-    case 'stationNotServed':
-      return t('results.empty.stationNotServed.message', {
-        station: formatStation(getStation(timetable, cause.stationId)),
+    case 'stationNotServed': {
+      const station = getStation(timetable, cause.stationId);
+      const key = query.modes.includes(station.operator) ? 'messageOnDate' : 'message';
+      return t(`results.empty.stationNotServed.${key}`, {
+        station: formatStation(station),
         modes: formatModes(query.modes),
       });
+    }
     case 'noMoreTrains': {
       const lastRoute = findLastRoute(timetable, query);
       return lastRoute

@@ -54,6 +54,12 @@ describe('getRouteStatus', () => {
     expect(getStatus(buildTrainStatus('3732', { delayMinutes: 8 })).isConnectionAtRisk).toBe(false);
   });
 
+  it('does not flag a connection of a cancelled route', () => {
+    const status = getStatus(buildTrainStatus('207', { delayMinutes: 9, isCancelled: true }));
+
+    expect(status.isConnectionAtRisk).toBe(false);
+  });
+
   it('is cancelled when any train is', () => {
     expect(getStatus(buildTrainStatus('3732', { isCancelled: true })).isCancelled).toBe(true);
   });

@@ -1,4 +1,4 @@
-import type { Route, Timetable } from '@twinrail/planner';
+import type { Leg, Route, Timetable } from '@twinrail/planner';
 
 import { findWalkMinutes, getFirstLeg, getLastLeg } from '../../domain/journey';
 import {
@@ -9,6 +9,9 @@ import {
 } from '../delays/delayIndex';
 
 export interface RouteStatus extends Omit<LegStatus, 'platform'> {
+  /** The first cancelled leg, or else the one with the longest delay. */
+  affectedLeg: Leg;
+  /** False for a cancelled route. */
   isConnectionAtRisk: boolean;
 }
 
@@ -20,10 +23,12 @@ export function getRouteStatus(
 ): RouteStatus | undefined {
   const legs = route.legs.map((leg) => ({ ...leg, ...getLegStatus(delays, leg) }));
   const delayMinutes = Math.max(...legs.map((leg) => leg.delayMinutes ?? 0));
-  const isCancelled = legs.some((leg) => leg.isCancelled);
-  if (delayMinutes === 0 && !isCancelled) return undefined;
+  const affectedLeg =
+    legs.find((leg) => leg.isCancelled) ??
+    legs.find((leg) => delayMinutes > 0 && leg.delayMinutes === delayMinutes);
+  if (!affectedLeg) return undefined;
 
-  const isConnectionAtRisk = legs.some((leg, index) => {
+  const hasShortConnection = legs.some((leg, index) => {
     const previousLeg = legs[index - 1];
     if (!previousLeg) return false;
     return isConnectionTooShort(
@@ -35,8 +40,9 @@ export function getRouteStatus(
 
   return {
     delayMinutes,
-    isCancelled,
-    isConnectionAtRisk,
+    affectedLeg,
+    isCancelled: affectedLeg.isCancelled,
+    isConnectionAtRisk: hasShortConnection && !affectedLeg.isCancelled,
     expectedDepAt: getFirstLeg({ legs }).expectedDepAt,
     expectedArrAt: getLastLeg({ legs }).expectedArrAt,
   };

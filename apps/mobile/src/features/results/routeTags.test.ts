@@ -1,7 +1,14 @@
 import { searchRoutes } from '@twinrail/planner';
 import { buildQuery, buildTimetable, buildTrain } from '@twinrail/planner/testing';
 
-import { getInstant, TOMORROW } from '../../../testing/testNetwork';
+import { buildTrainStatus } from '../../../testing/buildTrainStatus';
+import {
+  buildTestQuery,
+  buildTestTimetable,
+  getInstant,
+  TOMORROW,
+} from '../../../testing/testNetwork';
+import { createDelayIndex } from '../delays/delayIndex';
 import { findFirstArrival, listLastRoutes } from './routeTags';
 
 const dayOffsets = [0, 1];
@@ -17,18 +24,41 @@ function listRoutes(overrides) {
 }
 
 describe('findFirstArrival', () => {
-  const routes = listRoutes({ time: '06:00' });
+  function findTrainNumber({
+    time = '06:00',
+    routes = listRoutes({ time: '06:00' }),
+    trains = [],
+  } = {}) {
+    const delays = createDelayIndex(trains, true);
+    return findFirstArrival(timetable, buildQuery({ time }), routes, delays)?.legs[0].trainNumber;
+  }
 
   it('picks a train that overtakes an earlier one', () => {
-    expect(findFirstArrival(buildQuery({ time: '06:00' }), routes).arrAt).toBe(getInstant('07:00'));
+    expect(findTrainNumber()).toBe('2');
+  });
+
+  it.each([
+    ['cancelled', { isCancelled: true }],
+    ['delayed past the next arrival', { delayMinutes: 31 }],
+  ])('skips a train that is %s', (_condition, status) => {
+    expect(findTrainNumber({ trains: [buildTrainStatus('2', status)] })).toBe('1');
+  });
+
+  it('skips a route with a connection at risk', () => {
+    const transferTimetable = buildTestTimetable();
+    const query = buildTestQuery();
+    const { routes } = searchRoutes(transferTimetable, query);
+    const delays = createDelayIndex([buildTrainStatus('207', { delayMinutes: 5 })], true);
+
+    expect(findFirstArrival(transferTimetable, query, routes, delays).transferCount).toBe(0);
   });
 
   it('is undefined for a single route', () => {
-    expect(findFirstArrival(buildQuery({ time: '06:00' }), [routes[0]])).toBeUndefined();
+    expect(findTrainNumber({ routes: listRoutes({ time: '06:05' }) })).toBeUndefined();
   });
 
   it('is undefined when that route departs before the searched time', () => {
-    expect(findFirstArrival(buildQuery({ time: '06:11' }), routes)).toBeUndefined();
+    expect(findTrainNumber({ time: '06:11' })).toBeUndefined();
   });
 });
 

@@ -29,6 +29,7 @@ export const results = {
     earliest: 'Arrives first',
     last: 'Last of the day',
   },
+  expectedDeparture: 'leaves {{departure}}',
   onlyMode: {
     TRA: 'Conventional only',
     HSR: 'High-speed only',
@@ -75,7 +76,7 @@ export const results = {
       title: 'No more trains today',
       titleAtNight: 'No more trains until morning',
       titleOnDate: 'No more trains on {{date}}',
-      message: 'The day’s last one is the {{time}}, and it’s too late to catch it.',
+      message: 'The day’s last train was the {{time}}.',
     },
     outsideWindow: {
       title: 'No trains at that time',
@@ -88,7 +89,8 @@ export const results = {
     },
     stationNotServed: {
       title: 'Station not served',
-      message: 'No {{modes}} train stops at {{station}} on this date.',
+      message: 'No {{modes}} train stops at {{station}}.',
+      messageOnDate: 'No {{modes}} train stops at {{station}} on this date.',
     },
     excludedByOptions: {
       title: 'Your options rule out every route',

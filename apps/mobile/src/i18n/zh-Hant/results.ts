@@ -29,6 +29,7 @@ export const results = {
     earliest: '最早抵達',
     last: '末班',
   },
+  expectedDeparture: '預計 {{departure}} 開',
   onlyMode: {
     TRA: '只搭臺鐵',
     HSR: '只搭高鐵',
@@ -75,7 +76,7 @@ export const results = {
       title: '今天沒有班次了',
       titleAtNight: '深夜已經沒有班次了',
       titleOnDate: '{{date}}沒有更晚的班次',
-      message: '當天末班車 {{time}} 開，已經趕不上了。',
+      message: '當天的末班車是 {{time}}。',
     },
     outsideWindow: {
       title: '這個時段沒有班次',
@@ -88,7 +89,8 @@ export const results = {
     },
     stationNotServed: {
       title: '沒有列車停靠',
-      message: '這一天沒有{{modes}}列車停靠{{station}}。',
+      message: '{{modes}}列車不停靠{{station}}。',
+      messageOnDate: '這一天沒有{{modes}}列車停靠{{station}}。',
     },
     excludedByOptions: {
       title: '沒有符合選項的路線',
