@@ -1,18 +1,17 @@
 import * as Haptics from 'expo-haptics';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, Column, DashedLine, Divider, Icon, IconButton, Row } from '../../components';
+import { Button, Column, Divider, Icon, IconButton, Row } from '../../components';
 import { summarizeStation } from '../../domain/station';
 import { useLocale } from '../../i18n';
 import { SPACING } from '../../theme';
 import { StationPicker } from '../stations/StationPicker';
+import { EndpointMarker } from './EndpointMarker';
 import { updatePlanStations, type PlanStations, type StationRole } from './planStore';
 import { StationButton } from './StationButton';
 
@@ -32,15 +31,20 @@ export function StationFields({
   return (
     <Column style={styles.fields}>
       <Row gap="md">
-        <Column gap="xs" align="center" style={styles.markers}>
-          <Icon icon={CircleDot} color="primary" />
-          <DashedLine isVertical />
-          <Icon icon={MapPin} color="highSpeed" />
-        </Column>
         <Column fill>
-          <StationButton stationRole="from" station={from} onPress={setPickerRole} />
-          <Divider />
-          <StationButton stationRole="to" station={to} onPress={setPickerRole} />
+          <Row gap="md" align="stretch">
+            <EndpointMarker stationRole="from" />
+            <Column fill>
+              <StationButton stationRole="from" station={from} onPress={setPickerRole} />
+              <Divider />
+            </Column>
+          </Row>
+          <Row gap="md" align="stretch">
+            <EndpointMarker stationRole="to" />
+            <Column fill>
+              <StationButton stationRole="to" station={to} onPress={setPickerRole} />
+            </Column>
+          </Row>
         </Column>
         <IconButton isOutlined icon={ArrowUpDown} label={t('plan.swap')} onPress={swapStations} />
       </Row>
@@ -84,6 +88,5 @@ export function StationFields({
 const styles = StyleSheet.create({
   // The buttons' touch padding overlaps the card's.
   fields: { marginTop: -SPACING.sm, marginBottom: -SPACING.xs },
-  markers: { alignSelf: 'stretch', paddingTop: 33, paddingBottom: 15 },
   addVia: { alignSelf: 'flex-start', gap: 14, paddingLeft: 1 },
 });
