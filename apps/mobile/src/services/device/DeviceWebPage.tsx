@@ -6,6 +6,7 @@ import type { WebPageProps } from '../services';
 /** Admits every scheme, so that `onNavigationRequest` decides; others would open unasked. */
 const ORIGIN_WHITELIST = ['*'];
 
+/** Both platforms report errors of the main frame only, so a failed image or frame keeps the page. */
 export function DeviceWebPage({
   url,
   onLoad,

@@ -32,15 +32,21 @@ function ensureChannel(): Promise<Notifications.NotificationChannel | null> {
   });
 }
 
-async function getPermission(exactAlarms: ExactAlarmAccess): Promise<AlarmPermission> {
-  const { granted, canAskAgain, ios } = await Notifications.getPermissionsAsync();
-  if (!granted) return canAskAgain ? 'undetermined' : 'notificationsDenied';
+/** Android before version 8 has no channels. */
+async function isChannelSilenced(): Promise<boolean> {
+  const channel = await ensureChannel();
+  if (!channel) return false;
+  return channel.sound === null || channel.importance < Notifications.AndroidImportance.DEFAULT;
+}
+
+async function readPermission(exactAlarms: ExactAlarmAccess): Promise<AlarmPermission> {
+  const { status, granted, canAskAgain, ios } = await Notifications.getPermissionsAsync();
+  if (!granted && canAskAgain) return 'undetermined';
+  // On Android `granted` covers the runtime permission only, and `status` the app's switch too.
+  if (status !== Notifications.PermissionStatus.GRANTED) return 'notificationsDenied';
   if (Platform.OS === 'ios') return ios?.allowsSound === false ? 'notificationsDenied' : 'granted';
 
-  const channel = await ensureChannel();
-  const isSilenced =
-    channel !== null && channel.importance < Notifications.AndroidImportance.DEFAULT;
-  if (isSilenced) return 'notificationsDenied';
+  if (await isChannelSilenced()) return 'notificationsDenied';
   return (await exactAlarms.isGranted()) ? 'granted' : 'exactAlarmsDenied';
 }
 
@@ -65,22 +71,32 @@ export function createNotificationScheduler(
       }),
   });
 
+  let hasPrompted = false;
+
+  async function getPermission(): Promise<AlarmPermission> {
+    const permission = await readPermission(exactAlarms);
+    // After a first refusal Android can ask again, so it reports the same as before the prompt.
+    return permission === 'undetermined' && hasPrompted ? 'notificationsDenied' : permission;
+  }
+
   return {
-    getPermission: () => getPermission(exactAlarms),
+    getPermission,
 
     async requestPermission() {
       // Android shows no prompt until a channel exists.
       if (Platform.OS === 'android') await ensureChannel();
       await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
-      return getPermission(exactAlarms);
+      hasPrompted = true;
+      return getPermission();
     },
 
     openSettings: (denial) =>
       denial === 'exactAlarmsDenied' ? exactAlarms.openSettings() : Linking.openSettings(),
 
     async schedule(legId, fireAt, content) {
-      assertSchedulable(await getPermission(exactAlarms), fireAt, clock.now());
       await assertCapacity(legId);
+      // Checked last: on Android a past `fireAt` deletes the leg's pending notification.
+      assertSchedulable(await getPermission(), fireAt, clock.now());
       return Notifications.scheduleNotificationAsync({
         identifier: legId,
         content: { ...content, sound: 'default', interruptionLevel: 'timeSensitive' },
