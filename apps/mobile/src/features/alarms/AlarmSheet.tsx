@@ -60,7 +60,7 @@ export function AlarmSheet({
   }
 
   function toggleAlarm(isOn: boolean): void {
-    showOutcome(isOn ? setAlarm(services, tripLeg, leadMinutes) : cancelAlarm(services, leg.id));
+    showOutcome(isOn ? setAlarm(services, tripLeg, leadMinutes) : cancelAlarm(services, tripLeg));
   }
 
   function changeLeadTime(minutes: number): void {

@@ -1,23 +1,20 @@
 import { getElement } from '@twinrail/planner';
-import { without } from 'es-toolkit/array';
 
 import { getCurrentLocale } from '../../i18n';
 import { AlarmError, type Services } from '../../services';
 import type { Trip, TripLegReference } from '../trips/trip';
+import { removeTrip } from '../trips/tripStore';
 import { computeFireAt, IMMEDIATE_DELAY_MS } from './alarm';
-import { mutateAlarms, useDeliveryStore } from './alarmStore';
+import { mutateAlarms, setAlarmRefused, useDeliveryStore } from './alarmStore';
 import { createAlarmContent } from './createAlarmContent';
+import { restoreNotification } from './restoreNotification';
 
 const SOUND_TEST_ID = 'sound-test';
 
 export type AlarmServices = Pick<Services, 'alarmScheduler' | 'clock' | 'createId'>;
 
 async function requestPermission({ alarmScheduler }: AlarmServices): Promise<void> {
-  const permission = await alarmScheduler.requestPermission();
-  // After a first refusal Android can ask again, which reads as undetermined.
-  useDeliveryStore.setState({
-    permission: permission === 'undetermined' ? 'notificationsDenied' : permission,
-  });
+  useDeliveryStore.setState({ permission: await alarmScheduler.requestPermission() });
 }
 
 /** Sets or replaces a leg's alarm. On any failure the previous alarm stays as it was. */
@@ -46,33 +43,49 @@ export async function setAlarm(
         notificationId,
         state: 'scheduled',
       });
+      setAlarmRefused(legId, false);
     } catch (error) {
       await alarmScheduler.cancel(notificationId);
-      if (previous?.state === 'scheduled')
-        await alarmScheduler.schedule(legId, previous.fireAt, content);
+      if (previous) await restoreNotification(alarmScheduler, previous, tripLeg.trip);
       throw error;
     }
   });
-  useDeliveryStore.setState(({ refusedLegIds }) => ({
-    refusedLegIds: without(refusedLegIds, legId),
-  }));
 }
 
-/** Writes before it cancels, so that a failure never leaves a silent alarm shown as set. */
-export function cancelAlarm({ alarmScheduler }: AlarmServices, legId: string): Promise<void> {
+/**
+ * On any failure the alarm stays on. The notification goes first: if the app is killed in between,
+ * the next launch restores it from the record, whereas one with no record would ring unannounced.
+ */
+export function cancelAlarm(
+  { alarmScheduler }: AlarmServices,
+  { trip, legIndex }: TripLegReference,
+): Promise<void> {
+  const legId = getElement(trip.legs, legIndex).id;
   return mutateAlarms(async ({ records, putRecord }) => {
     const alarm = records.find((record) => record.legId === legId);
     if (!alarm) return;
-    await putRecord({ ...alarm, state: 'cancelled' });
-    await alarmScheduler.cancel(alarm.notificationId);
+    try {
+      await alarmScheduler.cancel(alarm.notificationId);
+      await putRecord({ ...alarm, state: 'cancelled' });
+    } catch (error) {
+      await restoreNotification(alarmScheduler, alarm, trip);
+      throw error;
+    }
   });
 }
 
-export function deleteTripAlarms({ alarmScheduler }: AlarmServices, trip: Trip): Promise<void> {
+/** A trip that cannot be deleted keeps its alarms. */
+export function deleteTripWithAlarms({ alarmScheduler }: AlarmServices, trip: Trip): Promise<void> {
   return mutateAlarms(async ({ records, removeRecords }) => {
     const alarms = records.filter((alarm) => trip.legs.some(({ id }) => id === alarm.legId));
+    try {
+      for (const alarm of alarms) await alarmScheduler.cancel(alarm.notificationId);
+      await removeTrip(trip);
+    } catch (error) {
+      for (const alarm of alarms) await restoreNotification(alarmScheduler, alarm, trip);
+      throw error;
+    }
     await removeRecords(alarms);
-    await Promise.all(alarms.map((alarm) => alarmScheduler.cancel(alarm.notificationId)));
   });
 }
 

@@ -1,3 +1,4 @@
+import { union, without } from 'es-toolkit/array';
 import { create } from 'zustand';
 
 import type { AlarmPermission } from '../../services';
@@ -21,6 +22,12 @@ export const useDeliveryStore = create<DeliveryState>(() => ({
   permission: 'undetermined',
   refusedLegIds: [],
 }));
+
+export function setAlarmRefused(legId: string, isRefused: boolean): void {
+  useDeliveryStore.setState(({ refusedLegIds }) => ({
+    refusedLegIds: isRefused ? union(refusedLegIds, [legId]) : without(refusedLegIds, legId),
+  }));
+}
 
 export function useLegAlarm(legId: string | null): Alarm | undefined {
   return useAlarmStore(({ records }) => records.find((alarm) => alarm.legId === legId));

@@ -1,14 +1,15 @@
 import { getElement, type EpochMs } from '@twinrail/planner';
+import { unionBy } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
 import { findTripLeg, type Trip } from '../trips/trip';
 import { computeFireAt, IMMEDIATE_DELAY_MS, type Alarm } from './alarm';
 import type { AlarmServices } from './alarmActions';
-import { mutateAlarms, useDeliveryStore } from './alarmStore';
-import { createAlarmContent } from './createAlarmContent';
+import { mutateAlarms, useAlarmStore, useDeliveryStore } from './alarmStore';
+import { restoreNotification } from './restoreNotification';
 
 /** The alarm that a leg arriving at `arrAt` should have now. */
-export function getCurrentAlarm(alarm: Alarm, arrAt: EpochMs, now: EpochMs): Alarm {
+function getCurrentAlarm(alarm: Alarm, arrAt: EpochMs, now: EpochMs): Alarm {
   if (alarm.state === 'cancelled') return alarm;
 
   const fireAt = computeFireAt(arrAt, alarm.leadMinutes);
@@ -23,16 +24,14 @@ export function getCurrentAlarm(alarm: Alarm, arrAt: EpochMs, now: EpochMs): Ala
  * Marks the alarms that rang in the background as fired, and schedules the others again: the
  * system deletes them unseen when a permission is revoked, and a leg's times can change.
  */
-export async function reconcileAlarms(
+export function reconcileAlarms(
   { alarmScheduler, clock }: AlarmServices,
   trips: readonly Trip[],
 ): Promise<void> {
-  useDeliveryStore.setState({ permission: await alarmScheduler.getPermission() });
+  return mutateAlarms(async ({ records, putRecord }) => {
+    useDeliveryStore.setState({ permission: await alarmScheduler.getPermission() });
 
-  await mutateAlarms(async ({ records, putRecord }) => {
-    const refusedLegIds: string[] = [];
     const changedAlarms: Alarm[] = [];
-
     for (const storedAlarm of records) {
       const tripLeg = findTripLeg(trips, storedAlarm.legId);
       if (!tripLeg) continue;
@@ -40,15 +39,16 @@ export async function reconcileAlarms(
       const { arrAt } = getElement(tripLeg.trip.legs, tripLeg.legIndex);
       const alarm = getCurrentAlarm(storedAlarm, arrAt, clock.now());
       if (!isEqual(alarm, storedAlarm)) changedAlarms.push(alarm);
-      if (alarm.state === 'scheduled') {
-        await alarmScheduler
-          .schedule(alarm.legId, alarm.fireAt, createAlarmContent(tripLeg))
-          .catch(() => refusedLegIds.push(alarm.legId));
-      }
+
+      // A retiming can end a leg before the time of its pending notification.
+      const isObsolete = alarm.state === 'fired' && alarm.fireAt > clock.now();
+      if (isObsolete) await alarmScheduler.cancel(alarm.notificationId);
+      else await restoreNotification(alarmScheduler, alarm, tripLeg.trip);
     }
 
-    useDeliveryStore.setState({ refusedLegIds });
-    // Written last, so that full storage cannot keep an alarm from being scheduled.
+    // Applied before the writes, so that with full storage an alarm still shows the time at which
+    // it will ring, and an overdue one does not ring again on every resume.
+    useAlarmStore.setState({ records: unionBy(changedAlarms, records, ({ id }) => id) });
     for (const alarm of changedAlarms) await putRecord(alarm);
   });
 }

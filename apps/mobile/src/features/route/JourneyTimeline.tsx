@@ -1,4 +1,3 @@
-import { countMinutesBetween } from '@twinrail/planner';
 import { Fragment, type ReactNode } from 'react';
 
 import { Card, type Action } from '../../components';
@@ -40,28 +39,30 @@ export function JourneyTimeline({
   return (
     <Card>
       {trackedLegs.map((trackedLeg, index) => {
-        const { leg, status } = trackedLeg;
+        const { leg, status, expectedGapMinutes } = trackedLeg;
         const previousLeg = journey.legs[index - 1];
         const legParams = { leg, legId: trip?.legs[index]?.id ?? null };
+        const isMarked = trip && position?.legIndex === index && !status.isCancelled;
         return (
           <Fragment key={getTrainId(leg)}>
             <TransferBand
               from={previousLeg ? getAlightStop(previousLeg) : journey.from}
               to={getBoardStop(leg)}
-              waitMinutes={previousLeg && countMinutesBetween(previousLeg.arrAt, leg.depAt)}
+              waitMinutes={
+                expectedGapMinutes === null ? undefined : Math.max(0, expectedGapMinutes)
+              }
               walkMinutes={leg.walkMinutes}
               action={position ? getRerouteAction(index) : undefined}
             />
             <LegSection
               trackedLeg={trackedLeg}
               travelDate={getTravelDate(journey)}
-              phase={trip && position?.legIndex === index ? position.phase : undefined}
+              phase={isMarked ? position.phase : undefined}
               onPress={() => openScreen('LegStops', legParams)}
               actions={
                 <LegActions
                   {...legParams}
-                  canBook={status.expectedDepAt >= now}
-                  canSetAlarm={status.expectedArrAt > now}
+                  status={status}
                   onAlarmPress={() => onAlarmPress(index)}
                 />
               }

@@ -37,7 +37,7 @@ export function JourneyView({ journey, trip }: JourneyViewProps): ReactNode {
   const modes = useSettingsStore((settings) => settings.modes);
   const { delays, alerts } = useDelays(journey.legs);
   const [alarmLegIndex, setAlarmLegIndex] = useState<number | null>(null);
-  const trackedLegs = trackJourney(journey, delays);
+  const trackedLegs = trackJourney(journey, delays, now);
   const position = findPosition(trackedLegs, now);
 
   function getRerouteAction(legIndex: number): Action {

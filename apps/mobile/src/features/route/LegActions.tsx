@@ -5,25 +5,21 @@ import { StyleSheet } from 'react-native';
 import { Button, Row } from '../../components';
 import { useLocale } from '../../i18n';
 import { useOpenScreen, type LegParams } from '../../navigation';
+import { useNow } from '../../services';
 import { SPACING } from '../../theme';
 import { useAlarmIndicator } from '../alarms/useAlarmIndicator';
 import { listLegBookings } from '../bookings/bookingRecord';
 import { useBookingStore } from '../bookings/bookingStore';
+import type { LegStatus } from '../delays/delayIndex';
 
 interface LegActionsProps extends LegParams {
-  canBook: boolean;
-  canSetAlarm: boolean;
+  status: LegStatus;
   onAlarmPress: () => void;
 }
 
-export function LegActions({
-  leg,
-  legId,
-  canBook,
-  canSetAlarm,
-  onAlarmPress,
-}: LegActionsProps): ReactNode {
-  const { t } = useLocale();
+export function LegActions({ leg, legId, status, onAlarmPress }: LegActionsProps): ReactNode {
+  const { t, formatTrainWithType } = useLocale();
+  const now = useNow();
   const openScreen = useOpenScreen();
   const bookings = listLegBookings(
     useBookingStore((state) => state.records),
@@ -31,7 +27,17 @@ export function LegActions({
     legId,
   );
   const alarm = useAlarmIndicator(legId);
-  const buttonProps = { variant: 'outlined', size: 'compact' } as const;
+
+  const canBook = leg.trainType.isBookable && !status.isCancelled && status.expectedDepAt >= now;
+  // An alarm on a cancelled train keeps its button, so that the rider can switch it off.
+  const hasAlarmButton =
+    status.expectedArrAt > now && (!status.isCancelled || alarm.status !== 'off');
+  const buttonProps = {
+    variant: 'outlined',
+    size: 'compact',
+    // Every leg has the same labels, so the hint names the train.
+    accessibilityHint: formatTrainWithType(leg),
+  } as const;
 
   return (
     <Row wrap lineGap={SPACING.sm} style={styles.actions}>
@@ -45,7 +51,7 @@ export function LegActions({
           onPress={() => openScreen('BookingForm', { bookingId: id })}
         />
       ))}
-      {canBook && leg.trainType.isBookable && bookings.length === 0 && (
+      {canBook && bookings.length === 0 && (
         <Button
           {...buttonProps}
           icon={Ticket}
@@ -53,7 +59,7 @@ export function LegActions({
           onPress={() => openScreen('Booking', { leg, legId })}
         />
       )}
-      {canSetAlarm && (
+      {hasAlarmButton && (
         <Button
           {...buttonProps}
           icon={alarm.icon}

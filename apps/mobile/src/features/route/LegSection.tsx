@@ -65,7 +65,7 @@ export function LegSection({
           scheduledAt={leg.depAt}
           travelDate={travelDate}
           status={status}
-          marker={<TimelineMarker dot={color} lineBelow={color} />}
+          markerColors={{ dot: color, lineBelow: color }}
           trailing={
             <Text variant={leg.fareNtd === null ? 'secondary' : 'label'}>
               {formatFare(leg.fareNtd)}
@@ -99,13 +99,16 @@ export function LegSection({
         </TimelineRow>
       </Touchable>
       <TimelineRow marker={line}>{actions}</TimelineRow>
-      <LegStopRow
-        stop={getAlightStop(leg)}
-        scheduledAt={leg.arrAt}
-        travelDate={travelDate}
-        status={status}
-        marker={<TimelineMarker lineAbove={color} dot={color} />}
-      />
+      {/* The leg's label has already given the arrival. */}
+      <View aria-hidden>
+        <LegStopRow
+          stop={getAlightStop(leg)}
+          scheduledAt={leg.arrAt}
+          travelDate={travelDate}
+          status={status}
+          markerColors={{ lineAbove: color, dot: color }}
+        />
+      </View>
     </View>
   );
 }

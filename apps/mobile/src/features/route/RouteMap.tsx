@@ -18,7 +18,7 @@ import { useTimetable } from '../timetable/timetableStore';
 import taiwanOutline from './generated/taiwanOutline.json';
 import { formatPoints, projectCoordinates, selectViewport } from './mapProjection';
 
-const MIN_WIDTH = 112;
+const ASPECT_RATIO = 0.75;
 const MIN_HEIGHT = 148;
 const OUTLINE_POINTS = formatPoints(taiwanOutline);
 
@@ -31,7 +31,7 @@ export const RouteMap = memo(function RouteMap({ journey }: { journey: Journey }
   const { x, y, width, height } = selectViewport(
     journey.legs.flatMap(listRiddenStops),
     taiwanOutline,
-    MIN_WIDTH / MIN_HEIGHT,
+    ASPECT_RATIO,
   );
   const unitsPerPoint = height / MIN_HEIGHT;
   const endpoints = [getBoardStop(getFirstLeg(journey)), getAlightStop(getLastLeg(journey))];
@@ -90,5 +90,5 @@ export const RouteMap = memo(function RouteMap({ journey }: { journey: Journey }
 });
 
 const useStyles = createStyles((colors) => ({
-  map: { minWidth: MIN_WIDTH, minHeight: MIN_HEIGHT, backgroundColor: colors.mapSea },
+  map: { minWidth: '32%', minHeight: MIN_HEIGHT, backgroundColor: colors.mapSea },
 }));

@@ -10,16 +10,17 @@ const MIN_WIDTH_FOR_TIME_COLUMN = 270;
 interface TimelineRowProps {
   time?: ReactNode;
   marker: ReactNode;
+  align?: 'center' | 'flex-start';
   children: ReactNode;
 }
 
 /** The timeline's three columns. With large text the time moves above the content. */
-export function TimelineRow({ time, marker, children }: TimelineRowProps): ReactNode {
+export function TimelineRow({ time, marker, align, children }: TimelineRowProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   const isNarrow = useIsNarrow(MIN_WIDTH_FOR_TIME_COLUMN);
 
   return (
-    <Row gap={10} style={styles.row}>
+    <Row gap={10} align={align} style={styles.row}>
       {!isNarrow && <Column style={{ width: TIME_COLUMN_WIDTH * fontScale }}>{time}</Column>}
       {marker}
       <Column fill>

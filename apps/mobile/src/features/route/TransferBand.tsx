@@ -26,7 +26,7 @@ export function TransferBand({
   walkMinutes,
   action,
 }: TransferBandProps): ReactNode {
-  const { t, formatWait, formatEndpoints } = useLocale();
+  const { t, formatWait, formatEndpoints, formatSpokenDuration, formatStation } = useLocale();
   const styles = useStyles();
   if (waitMinutes === undefined && walkMinutes === null) return null;
 
@@ -39,12 +39,25 @@ export function TransferBand({
       >
         {waitMinutes !== undefined && (
           <Row wrap justify="space-between">
-            <Text variant="label">{formatWait(Math.max(0, waitMinutes))}</Text>
+            <Text
+              variant="label"
+              aria-label={t('rail.wait', { duration: formatSpokenDuration(waitMinutes) })}
+            >
+              {formatWait(waitMinutes)}
+            </Text>
             {action && <Button variant="link" size="compact" {...action} style={styles.action} />}
           </Row>
         )}
         {walkMinutes !== null && (
-          <Text variant="secondary" color="textMuted">
+          <Text
+            variant="secondary"
+            color="textMuted"
+            aria-label={t('route.spoken.walk', {
+              duration: formatSpokenDuration(walkMinutes),
+              from: formatStation(from),
+              to: formatStation(to),
+            })}
+          >
             {t('route.walk', {
               minutes: walkMinutes,
               stations: formatEndpoints(from, to),

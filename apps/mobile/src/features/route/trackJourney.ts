@@ -1,4 +1,4 @@
-import { countMinutesBetween, type EpochMs } from '@twinrail/planner';
+import { countMinutesBetween, MS_PER_MINUTE, type EpochMs } from '@twinrail/planner';
 
 import { getAlightStop, getBoardStop, type Journey, type JourneyLeg } from '../../domain/journey';
 import {
@@ -7,6 +7,9 @@ import {
   type DelayIndex,
   type LegStatus,
 } from '../delays/delayIndex';
+
+/** How long after getting off a rider is still told of a missed connection. */
+const MISSED_CONNECTION_NOTICE_MS = 15 * MS_PER_MINUTE;
 
 export type LegProblem = 'removed' | 'cancelled' | 'connectionAtRisk';
 
@@ -26,24 +29,40 @@ export interface JourneyPosition {
 
 function getStatus(delays: DelayIndex, leg: JourneyLeg): LegStatus {
   const status = getLegStatus(delays, leg);
-  const isCancelled = [status, getBoardStop(leg), getAlightStop(leg)].some(
-    (part) => part.isCancelled,
-  );
-  return { ...status, isCancelled };
+  const isCancelled =
+    leg.timetableChange?.isRemoved ||
+    [status, getBoardStop(leg), getAlightStop(leg)].some((part) => part.isCancelled);
+  return isCancelled ? { ...status, isCancelled, platform: null } : status;
+}
+
+/** The warning expires, because the arriving train can lose time after the rider has left it. */
+function isConnectionAtRisk(
+  arriving: LegStatus,
+  departing: LegStatus,
+  walkMinutes: number | null,
+  now: EpochMs,
+): boolean {
+  const isMissed = departing.expectedDepAt <= arriving.expectedArrAt;
+  const expiresAt = isMissed
+    ? arriving.expectedArrAt + MISSED_CONNECTION_NOTICE_MS
+    : departing.expectedDepAt;
+  return now <= expiresAt && isConnectionTooShort(arriving, departing, walkMinutes);
 }
 
 function findProblem(
   leg: JourneyLeg,
   status: LegStatus,
   previousStatus: LegStatus | undefined,
+  now: EpochMs,
 ): LegProblem | null {
   if (leg.timetableChange?.isRemoved) return 'removed';
   if (status.isCancelled) return 'cancelled';
-  const isAtRisk = previousStatus && isConnectionTooShort(previousStatus, status, leg.walkMinutes);
+  const isAtRisk =
+    previousStatus && isConnectionAtRisk(previousStatus, status, leg.walkMinutes, now);
   return isAtRisk ? 'connectionAtRisk' : null;
 }
 
-export function trackJourney({ legs }: Journey, delays: DelayIndex): TrackedLeg[] {
+export function trackJourney({ legs }: Journey, delays: DelayIndex, now: EpochMs): TrackedLeg[] {
   return legs.map((leg, index) => {
     const status = getStatus(delays, leg);
     const previousLeg = legs[index - 1];
@@ -55,7 +74,7 @@ export function trackJourney({ legs }: Journey, delays: DelayIndex): TrackedLeg[
       leg,
       status,
       expectedGapMinutes,
-      problem: findProblem(leg, status, previousStatus),
+      problem: findProblem(leg, status, previousStatus, now),
     };
   });
 }

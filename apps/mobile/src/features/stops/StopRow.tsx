@@ -1,8 +1,8 @@
-import { toTaiwanTime, type EpochMs } from '@twinrail/planner';
+import type { EpochMs, IsoDate } from '@twinrail/planner';
 import type { ComponentProps, ReactNode } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-import { Badge, Row, Text, TimelineMarker } from '../../components';
+import { Badge, DayOffset, Row, Text, TimelineMarker } from '../../components';
 import type { Stop } from '../../domain/train';
 import { joinSpokenDetails, useLocale } from '../../i18n';
 import { createStyles } from '../../theme';
@@ -15,6 +15,7 @@ export type StopMark = 'board' | 'alight' | 'station';
 
 interface StopRowProps {
   stop: Stop;
+  serviceDate: IsoDate;
   status: StopStatus;
   mark: StopMark | undefined;
   isRidden: boolean;
@@ -24,6 +25,7 @@ interface StopRowProps {
 
 export function StopRow({
   stop,
+  serviceDate,
   status,
   mark,
   isRidden,
@@ -31,7 +33,7 @@ export function StopRow({
   onLayout,
 }: StopRowProps): ReactNode {
   const locale = useLocale();
-  const { t, language, formatName } = locale;
+  const { t, language, formatName, formatSpokenTime } = locale;
   const styles = useStyles();
   const textProps = {
     variant: mark ? 'label' : 'body',
@@ -47,7 +49,10 @@ export function StopRow({
         {placeholder}
       </Text>
     ) : (
-      <ExpectedTime {...textProps} scheduledAt={scheduledAt} status={status} />
+      <>
+        <ExpectedTime {...textProps} scheduledAt={scheduledAt} status={status} />
+        <DayOffset instant={scheduledAt} referenceDate={serviceDate} />
+      </>
     );
   }
 
@@ -58,8 +63,10 @@ export function StopRow({
       aria-label={joinSpokenDetails(
         formatName(stop),
         markLabel,
-        stop.arrAt !== null && t('rail.spoken.arrives', { time: toTaiwanTime(stop.arrAt) }),
-        stop.depAt !== null && t('rail.spoken.departs', { time: toTaiwanTime(stop.depAt) }),
+        stop.arrAt !== null &&
+          t('rail.spoken.arrives', { time: formatSpokenTime(stop.arrAt, serviceDate) }),
+        stop.depAt !== null &&
+          t('rail.spoken.departs', { time: formatSpokenTime(stop.depAt, serviceDate) }),
         describeStatus(locale, status)?.spokenText,
         platformLabel,
       )}

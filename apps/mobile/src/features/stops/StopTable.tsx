@@ -11,8 +11,8 @@ import { getListedStopStatus } from './getListedStopStatus';
 import { StopColumns } from './StopColumns';
 import { StopRow, type StopMark } from './StopRow';
 
-/** Leaves a stop and a half in view above the boarding stop. */
-const OPENING_OFFSET = 70;
+/** The stops that are in view above the boarding stop when the table opens. */
+const LEADING_STOP_COUNT = 2;
 
 export interface StopRange {
   boardIndex: number;
@@ -32,13 +32,10 @@ export function StopTable({ train, boardIndex, alightIndex, delays }: StopTableP
   const hasOpenedRef = useRef(false);
   const lastIndex = train.stops.length - 1;
 
-  function scrollToBoardStop({ nativeEvent }: LayoutChangeEvent): void {
+  function scrollToStop({ nativeEvent }: LayoutChangeEvent): void {
     if (hasOpenedRef.current) return;
     hasOpenedRef.current = true;
-    scrollRef.current?.scrollTo({
-      y: Math.max(0, nativeEvent.layout.y - OPENING_OFFSET),
-      animated: false,
-    });
+    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
   }
 
   function isRidden(index: number): boolean {
@@ -81,6 +78,7 @@ export function StopTable({ train, boardIndex, alightIndex, delays }: StopTableP
           <StopRow
             key={index}
             stop={stop}
+            serviceDate={train.serviceDate}
             status={getListedStopStatus(delays, train, stop, now)}
             mark={getMark(index)}
             isRidden={isRidden(index)}
@@ -89,7 +87,7 @@ export function StopTable({ train, boardIndex, alightIndex, delays }: StopTableP
               dot: getTrackColor(index, index),
               lineBelow: getTrackColor(index, index + 1),
             }}
-            onLayout={index === boardIndex ? scrollToBoardStop : undefined}
+            onLayout={index === boardIndex - LEADING_STOP_COUNT ? scrollToStop : undefined}
           />
         ))}
       </ScrollView>

@@ -1,25 +1,37 @@
-import { countMinutesBetween, getElement, toTaiwanTime } from '@twinrail/planner';
+import { getElement } from '@twinrail/planner';
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
 
-import { Column, Icon, IconText, Row, Text, TrainBadge } from '../../components';
-import { getAlightStop, getBoardStop } from '../../domain/journey';
-import { joinDetails, useLocale } from '../../i18n';
+import {
+  Badge,
+  Column,
+  Icon,
+  IconText,
+  Row,
+  Text,
+  Touchable,
+  TrainBadge,
+  type TouchableProps,
+} from '../../components';
+import { getAlightStop } from '../../domain/journey';
+import { joinDetails, joinSpokenDetails, useLocale } from '../../i18n';
 import { useNow } from '../../services';
 import { createStyles, RADIUS, SPACING } from '../../theme';
 import { useAlarmIndicator } from '../alarms/useAlarmIndicator';
 import { listLegBookings } from '../bookings/bookingRecord';
 import { useBookingStore } from '../bookings/bookingStore';
-import { addDelay } from '../delays/delayIndex';
+import { spellCode } from '../bookings/spellCode';
 import type { JourneyPosition, TrackedLeg } from '../route/trackJourney';
+import { describeCurrentStep } from './describeCurrentStep';
 import { describeNextStep } from './describeNextStep';
 import { getLegProgress } from './getLegProgress';
+import { listTripWarnings } from './listTripWarnings';
 import { ProgressTrack } from './ProgressTrack';
 import type { Trip } from './trip';
 import { TripWarnings } from './TripWarnings';
 
-interface ActiveTripSummaryProps extends JourneyPosition {
+interface ActiveTripSummaryProps extends JourneyPosition, TouchableProps {
   trip: Trip;
   trackedLegs: TrackedLeg[];
 }
@@ -30,6 +42,7 @@ export function ActiveTripSummary({
   trackedLegs,
   legIndex,
   phase,
+  ...touchableProps
 }: ActiveTripSummaryProps): ReactNode {
   const locale = useLocale();
   const { t } = locale;
@@ -37,7 +50,6 @@ export function ActiveTripSummary({
   const now = useNow();
   const leg = getElement(trip.legs, legIndex);
   const trackedLeg = getElement(trackedLegs, legIndex);
-  const { delayMinutes, platform } = trackedLeg.status;
   const alarm = useAlarmIndicator(leg.id);
   const bookings = listLegBookings(
     useBookingStore((state) => state.records),
@@ -45,72 +57,75 @@ export function ActiveTripSummary({
     leg.id,
   );
 
-  const progress = getLegProgress(trackedLeg, now);
-  const { instruction, stop, scheduledAt } =
+  const endpoints = locale.formatEndpoints(trip.from, trip.to);
+  const legNumber =
+    trip.legs.length > 1 &&
+    t('trips.active.legNumber', { number: legIndex + 1, total: trip.legs.length });
+  const warnings = listTripWarnings(locale, trackedLegs.slice(legIndex));
+  const step = describeCurrentStep(locale, trackedLeg, phase, now);
+  const alarmLabel = alarm.status === 'off' ? t('alarms.none') : alarm.label;
+  const nextStep =
     phase === 'riding'
-      ? {
-          instruction: t('trips.active.alight', { count: progress.remainingStopCount }),
-          stop: getAlightStop(leg),
-          scheduledAt: leg.arrAt,
-        }
-      : {
-          instruction: joinDetails(
-            t('trips.active.board'),
-            platform !== null && t('rail.platform', { platform }),
-          ),
-          stop: getBoardStop(leg),
-          scheduledAt: leg.depAt,
-        };
-  const expectedAt = addDelay(scheduledAt, delayMinutes);
-  const remainingMinutes = countMinutesBetween(now, expectedAt);
+      ? describeNextStep(locale, { trip, legIndex })
+      : t('trips.nextStep.ride', { station: locale.formatStation(getAlightStop(leg)) });
+
+  const spokenLabel = joinSpokenDetails(
+    endpoints,
+    legNumber,
+    locale.formatTrain(leg),
+    ...warnings.map(({ spokenText }) => spokenText),
+    step.instruction,
+    step.station,
+    step.platform,
+    t('units.countdown', { duration: locale.formatSpokenDuration(step.remainingMinutes) }),
+    ...step.times,
+    alarmLabel,
+    ...bookings.map(({ code }) => `${t('bookings.code')}: ${spellCode(code)}`),
+    nextStep,
+  );
 
   return (
-    <Column gap="md" style={styles.summary}>
+    <Touchable {...touchableProps} aria-label={spokenLabel} style={styles.summary}>
       <Row wrap>
         <TrainBadge train={leg} />
         <Text variant="secondary" color="onActiveTripMuted">
-          {joinDetails(
-            locale.formatEndpoints(trip.from, trip.to),
-            trip.legs.length > 1 &&
-              t('trips.active.legNumber', { number: legIndex + 1, total: trip.legs.length }),
-          )}
+          {joinDetails(endpoints, legNumber)}
         </Text>
-        <TripWarnings trackedLegs={trackedLegs.slice(legIndex)} />
+        {step.platform !== null && <Badge label={step.platform} />}
+        <TripWarnings warnings={warnings} />
       </Row>
 
-      <Column>
-        <Row wrap justify="space-between">
+      <Row wrap align="flex-end" justify="space-between">
+        <Column style={styles.stepColumn}>
           <Text variant="secondary" color="onActiveTripMuted">
-            {instruction}
+            {step.instruction}
           </Text>
-          <Text variant="secondary" color="onActiveTripMuted">
-            {joinDetails(
-              t('delays.scheduled', { time: toTaiwanTime(scheduledAt) }),
-              expectedAt !== scheduledAt &&
-                t('delays.expected', { time: toTaiwanTime(expectedAt) }),
-            )}
-          </Text>
-        </Row>
-        <Row wrap justify="space-between">
           <Text variant="time" color="onActiveTrip">
-            {locale.formatStation(stop)}
+            {step.station}
           </Text>
-          <Text
-            variant="time"
-            color="onActiveTrip"
-            aria-label={locale.formatSpokenDuration(remainingMinutes)}
-          >
-            {locale.formatDuration(remainingMinutes)}
+        </Column>
+        <Column align="flex-end" style={styles.stepColumn}>
+          {step.times.map((time) => (
+            <Text key={time} variant="secondary" color="onActiveTripMuted">
+              {time}
+            </Text>
+          ))}
+          <Text variant="time" color="onActiveTrip">
+            {locale.formatDuration(step.remainingMinutes)}
           </Text>
-        </Row>
-      </Column>
+        </Column>
+      </Row>
 
-      <ProgressTrack {...progress} />
+      <ProgressTrack {...getLegProgress(trackedLeg, now)} />
 
       <Row wrap justify="space-between">
-        <IconText icon={alarm.icon} color="onActiveTripMuted">
-          {alarm.status === 'off' ? t('alarms.none') : alarm.label}
-        </IconText>
+        {alarm.status === 'atRisk' ? (
+          <Badge tone="danger" icon={alarm.icon} label={alarmLabel} />
+        ) : (
+          <IconText icon={alarm.icon} color="onActiveTripMuted">
+            {alarmLabel}
+          </IconText>
+        )}
         {bookings.map(({ id, code }) => (
           <IconText key={id} icon={Ticket} color="onActiveTripMuted">
             {code}
@@ -120,14 +135,15 @@ export function ActiveTripSummary({
 
       <Row style={styles.nextStep}>
         <Icon icon={CornerDownRight} size={17} color="onActiveTrip" />
-        <Text color="onActiveTrip">{describeNextStep(locale, { trip, legIndex })}</Text>
+        <Text color="onActiveTrip">{nextStep}</Text>
       </Row>
-    </Column>
+    </Touchable>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  summary: { padding: SPACING.lg, backgroundColor: colors.activeTrip },
+  summary: { gap: SPACING.md, padding: SPACING.lg, backgroundColor: colors.activeTrip },
+  stepColumn: { maxWidth: '100%' },
   nextStep: {
     paddingHorizontal: SPACING.md,
     paddingVertical: 10,

@@ -1,7 +1,8 @@
+import { getElement } from '@twinrail/planner';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card, SwipeToDelete, Touchable, useDeleteAction } from '../../components';
+import { Card, SwipeToDelete, useDeleteAction } from '../../components';
 import { useLocale } from '../../i18n';
 import { useOpenScreen } from '../../navigation';
 import { useNow } from '../../services';
@@ -27,20 +28,25 @@ export const TripCard = memo(function TripCard({
   const handleDelete = (): void => void deleteTrip(trip);
   const deleteAction = useDeleteAction(handleDelete);
 
-  const trackedLegs = trackJourney(trip, delays);
+  const trackedLegs = trackJourney(trip, delays, now);
   const phase = getTripPhase(trip, delays, now);
   const position = phase === 'underWay' ? findPosition(trackedLegs, now) : null;
+  const hasCountdown = position && !getElement(trackedLegs, position.legIndex).status.isCancelled;
+  const summaryProps = {
+    ...deleteAction,
+    trip,
+    trackedLegs,
+    onPress: () => openScreen('TripDetail', { tripId: trip.id }),
+  };
 
   return (
     <Card style={styles.card}>
       <SwipeToDelete name={formatEndpoints(trip.from, trip.to)} onDelete={handleDelete}>
-        <Touchable {...deleteAction} onPress={() => openScreen('TripDetail', { tripId: trip.id })}>
-          {position ? (
-            <ActiveTripSummary trip={trip} trackedLegs={trackedLegs} {...position} />
-          ) : (
-            <TripSummary trip={trip} trackedLegs={trackedLegs} isPast={phase === 'past'} />
-          )}
-        </Touchable>
+        {hasCountdown ? (
+          <ActiveTripSummary {...summaryProps} {...position} />
+        ) : (
+          <TripSummary {...summaryProps} isPast={phase === 'past'} />
+        )}
       </SwipeToDelete>
     </Card>
   );

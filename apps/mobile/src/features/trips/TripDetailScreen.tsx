@@ -29,7 +29,8 @@ export function TripDetailScreen({ route, navigation }: StackScreenProps<'TripDe
           onPress: () => void deleteTrip(trip),
         }}
       />
-      <JourneyView journey={trip} trip={trip} />
+      {/* A tapped notification can replace the trip while its alarm sheet is open. */}
+      <JourneyView key={trip.id} journey={trip} trip={trip} />
     </>
   );
 }

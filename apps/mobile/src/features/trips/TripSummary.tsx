@@ -3,36 +3,63 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 
-import { Badge, Column, Icon, Row, Text, TrainSequence } from '../../components';
+import {
+  Badge,
+  Column,
+  Icon,
+  Row,
+  Text,
+  Touchable,
+  TrainSequence,
+  type TouchableProps,
+} from '../../components';
 import { computeJourneyTotals, getTravelDate } from '../../domain/journey';
-import { formatDayOffset, joinDetails, useLocale } from '../../i18n';
+import { formatDayOffset, joinDetails, joinSpokenDetails, useLocale } from '../../i18n';
 import { createStyles, MAX_BAR_FONT_SCALE, SPACING } from '../../theme';
 import { listLegBookings } from '../bookings/bookingRecord';
 import { useBookingStore } from '../bookings/bookingStore';
+import { describeRoute } from '../results/describeRoute';
 import type { TrackedLeg } from '../route/trackJourney';
+import { listTripWarnings } from './listTripWarnings';
 import type { Trip } from './trip';
 import { TripWarnings } from './TripWarnings';
 
-interface TripSummaryProps {
+interface TripSummaryProps extends TouchableProps {
   trip: Trip;
   trackedLegs: TrackedLeg[];
   isPast: boolean;
 }
 
-export function TripSummary({ trip, trackedLegs, isPast }: TripSummaryProps): ReactNode {
-  const { t, formatDate, formatEndpoints, formatFare, formatTransfers } = useLocale();
+export function TripSummary({
+  trip,
+  trackedLegs,
+  isPast,
+  ...touchableProps
+}: TripSummaryProps): ReactNode {
+  const locale = useLocale();
+  const { t, formatDate, formatEndpoints, formatFare, formatTransfers } = locale;
   const styles = useStyles();
   const isBooked = useBookingStore(({ records }) =>
     trip.legs.some((leg) => listLegBookings(records, leg, leg.id).length > 0),
   );
-  const { depAt, arrAt, transferCount, totalFareNtd } = computeJourneyTotals(trip);
+  const totals = computeJourneyTotals(trip);
+  const { depAt, arrAt, transferCount, totalFareNtd } = totals;
   const date = getTravelDate(trip);
   const times = `${toTaiwanTime(depAt)} – ${toTaiwanTime(arrAt)}${formatDayOffset(arrAt, date)}`;
+  const warnings = isPast ? [] : listTripWarnings(locale, trackedLegs);
+
+  const spokenLabel = joinSpokenDetails(
+    formatEndpoints(trip.from, trip.to),
+    formatDate(date),
+    describeRoute(locale, { ...totals, key: trip.id, legs: trip.legs }, date),
+    isBooked && t('trips.booked'),
+    ...warnings.map(({ spokenText }) => spokenText),
+  );
 
   return (
-    <Column gap={10} style={styles.summary}>
+    <Touchable {...touchableProps} aria-label={spokenLabel} style={styles.summary}>
       <Row gap="md">
-        <Column aria-label={formatDate(date)} align="center" justify="center" style={styles.date}>
+        <Column align="center" justify="center" style={styles.date}>
           <Text variant="badge" color="textMuted" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {formatDate(date, 'weekday').toUpperCase()}
           </Text>
@@ -53,14 +80,14 @@ export function TripSummary({ trip, trackedLegs, isPast }: TripSummaryProps): Re
         {isBooked && (
           <Badge icon={Check} tone={isPast ? 'neutral' : 'success'} label={t('trips.booked')} />
         )}
-        {!isPast && <TripWarnings trackedLegs={trackedLegs} />}
+        <TripWarnings warnings={warnings} />
       </Row>
-    </Column>
+    </Touchable>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  summary: { paddingVertical: 14, paddingHorizontal: SPACING.lg },
+  summary: { gap: 10, paddingVertical: 14, paddingHorizontal: SPACING.lg },
   date: {
     alignSelf: 'stretch',
     minWidth: 46,

@@ -6,7 +6,7 @@ import { createRecordStore } from '../../storage';
 import { applyTimetable } from './applyTimetable';
 import { findTripOfJourney, tripSchema, type Trip } from './trip';
 
-const { useStore, loadRecords, mutateRecords } = createRecordStore({
+const { useStore, loadRecords, mutateRecords, updateRecords } = createRecordStore({
   name: 'trip',
   formatVersion: 1,
   schema: tripSchema,
@@ -31,10 +31,5 @@ export function removeTrip(trip: Trip): Promise<void> {
 }
 
 export function applyTimetableToTrips(timetable: Timetable, now: EpochMs): Promise<void> {
-  return mutateRecords(async ({ records, putRecord }) => {
-    for (const trip of records) {
-      const updatedTrip = applyTimetable(trip, timetable, now);
-      if (updatedTrip !== trip) await putRecord(updatedTrip);
-    }
-  });
+  return updateRecords((trip) => applyTimetable(trip, timetable, now));
 }

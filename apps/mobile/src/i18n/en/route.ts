@@ -23,6 +23,7 @@ export const route = {
   spoken: {
     board: 'from {{station}} at {{time}}',
     alight: 'to {{station}} at {{time}}',
+    walk: 'walk {{duration}} from {{from}} to {{to}}',
   },
   findAnotherWay: 'Find another way',
   problem: {

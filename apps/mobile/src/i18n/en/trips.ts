@@ -16,6 +16,7 @@ export const trips = {
     legNumber: 'leg {{number}} of {{total}}',
   },
   nextStep: {
+    ride: 'Then ride to {{station}}',
     arrive: 'That’s your destination',
     walkToEnd: 'Then walk to {{station}}',
     change: 'Then change to the {{time}} {{train}}',

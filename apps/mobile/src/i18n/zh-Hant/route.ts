@@ -22,6 +22,7 @@ export const route = {
   spoken: {
     board: '{{time}} 從{{station}}出發',
     alight: '{{time}} 抵達{{station}}',
+    walk: '從{{from}}步行 {{duration}}到{{to}}',
   },
   findAnotherWay: '找其他路線',
   problem: {

@@ -15,6 +15,7 @@ export const trips = {
     legNumber: '第 {{number}} 段，共 {{total}} 段',
   },
   nextStep: {
+    ride: '接著搭到{{station}}',
     arrive: '下車就是目的地',
     walkToEnd: '接著步行到{{station}}',
     change: '接著轉乘 {{time}} 的{{train}}',
