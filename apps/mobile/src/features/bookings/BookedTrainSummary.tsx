@@ -24,7 +24,7 @@ export function BookedTrainSummary({
   const { operator, trainNumber, travelDate, from, to, run } = train;
 
   return (
-    <Column gap="xs">
+    <Column accessible gap="xs">
       <Row wrap>
         <TrainBadge
           train={{ operator, trainNumber, trainType: run?.trainType ?? null }}

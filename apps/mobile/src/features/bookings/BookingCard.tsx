@@ -20,8 +20,10 @@ import { useLocale } from '../../i18n';
 import { createStyles, RADIUS, SPACING } from '../../theme';
 import { BookedTrainSummary } from './BookedTrainSummary';
 import type { BookingRecord, BookingState } from './bookingRecord';
+import { spellCode } from './spellCode';
 
 const NOTCH_SIZE = 16;
+const MAX_LARGE_CODE_LENGTH = 12;
 const STATE_TONES: Record<BookingState, Tone> = {
   active: 'success',
   travelled: 'neutral',
@@ -43,6 +45,7 @@ export const BookingCard = memo(function BookingCard({
   const styles = useStyles();
   const { code, note, tickets } = booking;
   const isActive = state === 'active';
+  const isCodeLarge = code.length <= MAX_LARGE_CODE_LENGTH;
 
   async function copyCode(): Promise<void> {
     const isCopied = await Clipboard.setStringAsync(code).catch(() => false);
@@ -86,10 +89,11 @@ export const BookingCard = memo(function BookingCard({
             </Text>
             <Text
               selectable
-              variant="time"
+              aria-label={spellCode(code)}
+              variant={isCodeLarge ? 'time' : 'name'}
               color={isActive ? 'text' : 'textMuted'}
               isStruckOut={state === 'cancelled'}
-              style={styles.code}
+              style={isCodeLarge && styles.largeCode}
             >
               {code}
             </Text>
@@ -134,5 +138,5 @@ const useStyles = createStyles((colors) => ({
   rightNotch: { marginRight: -NOTCH_SIZE / 2 },
   stub: { paddingTop: SPACING.xs, paddingBottom: 14, paddingHorizontal: SPACING.lg },
   codeColumn: { maxWidth: '100%' },
-  code: { letterSpacing: 2 },
+  largeCode: { letterSpacing: 2 },
 }));

@@ -47,8 +47,8 @@ export function BookingMenu({
 
   return (
     <Sheet
-      title={booking.code}
-      subtitle={formatEndpoints(booking.from, booking.to)}
+      title={formatEndpoints(booking.from, booking.to)}
+      subtitle={booking.code}
       closeLabel={t('common.close')}
       onClose={onClose}
     >

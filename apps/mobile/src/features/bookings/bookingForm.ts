@@ -71,7 +71,8 @@ export function createBookingRecord(
   );
   const booking = { ...draft, ...values, operator, trainNumber };
 
-  if (draft.run && isEqual(getTrainFields(draft), getTrainFields(booking)))
-    return { ...booking, run: draft.run };
-  return { ...booking, run: timetable ? findBookedRun(timetable, booking) : null };
+  const isSameTrain = isEqual(getTrainFields(draft), getTrainFields(booking));
+  if (draft.run && isSameTrain) return { ...booking, run: draft.run };
+  // A ticket for another train no longer belongs to the leg that it was saved from.
+  return { ...booking, legId: null, run: timetable ? findBookedRun(timetable, booking) : null };
 }

@@ -5,7 +5,7 @@ import { createRecordStore } from '../../storage';
 import { bookingRecordSchema, type BookingRecord } from './bookingRecord';
 import { findBookedRun } from './findBookedRun';
 
-const { useStore, loadRecords, mutateRecords } = createRecordStore({
+const { useStore, loadRecords, mutateRecords, updateRecords } = createRecordStore({
   name: 'booking',
   formatVersion: 1,
   schema: bookingRecordSchema,
@@ -23,10 +23,8 @@ export function deleteBooking(booking: BookingRecord): Promise<void> {
 
 export function applyTimetableToBookings(timetable: Timetable, now: EpochMs): Promise<void> {
   const today = toTaiwanDate(now);
-  return mutateRecords(async ({ records, putRecord }) => {
-    for (const booking of records.filter(({ travelDate }) => travelDate >= today)) {
-      const run = findBookedRun(timetable, booking);
-      if (run && !isEqual(run, booking.run)) await putRecord({ ...booking, run });
-    }
+  return updateRecords((booking) => {
+    const run = booking.travelDate >= today && findBookedRun(timetable, booking);
+    return run && !isEqual(run, booking.run) ? { ...booking, run } : booking;
   });
 }
