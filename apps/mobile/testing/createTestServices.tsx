@@ -1,10 +1,11 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { TAIWAN_UTC_OFFSET_MINUTES, toIsoInstant } from '@twinrail/planner';
 import { RefreshControl, Switch, View } from 'react-native';
 
 import { createStandInServices } from '../dev/standIns/createStandInServices';
 import { setSwitches } from '../dev/switches';
 import { createFakeServer } from './createFakeServer';
+import { hashText } from './hashText';
 import { getInstant } from './testNetwork';
 
 export function setClock(time: string, date?: string) {
@@ -17,7 +18,7 @@ export function createTestServices() {
   const server = createFakeServer();
   const services = createStandInServices('https://api.example', server.transport, {
     createId: randomUUID,
-    hashText: async (text) => createHash('sha256').update(text).digest('hex'),
+    hashText,
     DateTimePicker: (props) => <View testID="date-time-picker" {...props} />,
     RefreshControl,
     Switch,

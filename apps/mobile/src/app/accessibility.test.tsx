@@ -10,7 +10,6 @@ import {
   waitUntilIdle,
 } from '../../testing/appDriver';
 import { buildBooking } from '../../testing/travelFixtures';
-import { TRIP_CARD_NAME } from '../../testing/tripDriver';
 import { saveBooking } from '../features/bookings/bookingStore';
 import { TabNavigator } from './TabNavigator';
 
@@ -40,7 +39,7 @@ const VISITS: [screenName: string, ...steps: (() => Promise<unknown>)[]][] = [
   ['Train Stops', () => closeScreens(2), () => pressControl(/^Puyuma 207, from/)],
   ['Alarm Setup', () => pressControl(/alarm/i)],
   ['My Trips', () => closeScreens(3), () => openTab('My Trips')],
-  ['Trip Detail', () => pressControl(TRIP_CARD_NAME)],
+  ['Trip Detail', () => pressControl(/^Ruifang → Tainan/)],
   ['Live Board prompt', closeScreens, () => openTab('Live Board')],
   ['Live Board', () => pressControl('Use my location')],
   ['History', () => openTab('History')],

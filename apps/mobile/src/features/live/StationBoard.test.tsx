@@ -225,13 +225,15 @@ describe('without live data', () => {
     expectScheduledBoard();
   });
 
-  it('says that the timetable has run out after 40 days offline', async () => {
+  it('says why an expired timetable cannot be updated, after 40 days offline', async () => {
     await openBoard();
     await changeSwitches({ api: 'offline' });
-
     await resumeApp('09:00', '2027-02-17');
 
+    await pressControl('Update timetable');
+
     expect(screen.getByText('No timetable for today')).toBeOnTheScreen();
+    expect(screen.getByText(/^The server can’t be reached/)).toBeOnTheScreen();
   });
 });
 

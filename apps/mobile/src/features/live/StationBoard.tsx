@@ -1,17 +1,9 @@
 import { isDateCovered, toTaiwanDate, type Station, type Timetable } from '@twinrail/planner';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import {
-  AdBanner,
-  Button,
-  Column,
-  EmptyState,
-  TAB_CONTENT_STYLE,
-  TimeZoneNote,
-} from '../../components';
+import { AdBanner, Button, Column, TAB_CONTENT_STYLE, TimeZoneNote } from '../../components';
 import { useLocale } from '../../i18n';
 import { useNow, useServices } from '../../services';
 import { useIsNarrow, useTheme } from '../../theme';
@@ -20,9 +12,9 @@ import { useDelays } from '../delays/useDelays';
 import { updateSettings } from '../settings/settingsStore';
 import { findPairedStation } from '../stations/stationLinks';
 import { SampleTimetableTag } from '../timetable/TimetableNotices';
-import { refreshTimetable } from '../timetable/timetableStore';
 import { BoardColumn } from './BoardColumn';
 import { BoardStatus } from './BoardStatus';
+import { OutdatedBoard } from './OutdatedBoard';
 import { useBoard } from './useBoard';
 
 const DIRECTIONS = ['N', 'S'] as const;
@@ -73,15 +65,7 @@ export function StationBoard({
         <BoardStatus source={source} operator={station.operator} />
         <TimeZoneNote />
         {isOutdated ? (
-          <EmptyState
-            icon={CalendarX}
-            title={t('live.outdated.title')}
-            message={t('live.outdated.message')}
-            action={{
-              label: t('settings.timetable.refresh'),
-              onPress: () => void refreshTimetable(services),
-            }}
-          />
+          <OutdatedBoard />
         ) : (
           <Column gap="sm" style={!isStacked && styles.columns}>
             {DIRECTIONS.map((direction) => (
