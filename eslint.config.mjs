@@ -12,7 +12,7 @@ const DEV_IMPORTS = {
   message: 'Production code imports no development or test code.',
 };
 const BARREL_IMPORTS = {
-  regex: '^(lucide-react-native|date-fns|es-toolkit)$',
+  regex: '^(lucide-react-native|date-fns|es-toolkit(/[a-z]+)?)$',
   allowTypeImports: true,
   message: 'Import by subpath, which keeps the bundle small.',
 };

@@ -1,12 +1,12 @@
 // Extracts Taiwan's coastline from Natural Earth's public-domain 1:10m countries.
 import { readFileSync, writeFileSync } from 'node:fs';
-import { maxBy } from 'es-toolkit/array';
-import { round } from 'es-toolkit/math';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { round } from 'es-toolkit/math/round';
 import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 
 const TAIWAN_ISO_CODE = '158';
-const OUTPUT_FILE = 'src/features/route/generated/taiwanOutline.json';
+const OUTPUT_FILE = 'src/features/map/generated/taiwanOutline.json';
 
 const topology = JSON.parse(
   readFileSync(require.resolve('world-atlas/countries-10m.json'), 'utf8'),

@@ -10,12 +10,12 @@ export function BrowserSwitch({
   onValueChange,
   trackColor,
   thumbColor,
-  'aria-label': label,
+  accessibilityLabel,
 }: SwitchProps): ReactNode {
   return (
     <Touchable
       role="switch"
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-checked={value}
       onPress={() => void onValueChange?.(!value)}
       style={[

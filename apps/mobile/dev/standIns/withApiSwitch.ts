@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit/promise';
+import { delay } from 'es-toolkit/promise/delay';
 
 import type { Transport } from '../../src/api/apiClient';
 import { useSwitches } from '../switches';

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 
 import { createFakeServer } from '../../testing/createFakeServer';
 import { createApiClient, type ApiClient } from './apiClient';

@@ -4,8 +4,8 @@ import {
   searchRoutes,
   type Snapshot,
 } from '@twinrail/planner';
-import { set } from 'es-toolkit/compat';
-import { flattenObject } from 'es-toolkit/object';
+import { set } from 'es-toolkit/compat/set';
+import { flattenObject } from 'es-toolkit/object/flattenObject';
 import fc from 'fast-check';
 
 import { buildTestQuery, buildTestSnapshot, getInstant, RUIFANG } from '../../testing/testNetwork';

@@ -1,5 +1,5 @@
-import { chunk } from 'es-toolkit/array';
-import { delay } from 'es-toolkit/promise';
+import { chunk } from 'es-toolkit/array/chunk';
+import { delay } from 'es-toolkit/promise/delay';
 import { z } from 'zod';
 
 import { ApiError } from './ApiError';

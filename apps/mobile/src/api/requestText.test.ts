@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit/promise';
+import { delay } from 'es-toolkit/promise/delay';
 
 import { createOpenResponse } from '../../testing/createOpenResponse';
 import { MAX_BODY_BYTES, requestText, type Fetch } from './requestText';

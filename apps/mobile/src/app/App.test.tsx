@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 
 import { setSwitches } from '../../dev/switches';
 import {

@@ -67,7 +67,7 @@ const useStyles = createStyles((colors) => ({
   container: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.xl,
   },
   iconCircle: {

@@ -5,7 +5,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocale } from '../i18n';
-import { createStyles, RADIUS, SPACING } from '../theme';
+import { createStyles, MAX_TITLE_FONT_SCALE, RADIUS, SPACING } from '../theme';
 import { Button } from './Button';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -57,11 +57,19 @@ export function Sheet({
               <View style={styles.handle} />
               <Row justify="space-between">
                 <Column fill>
-                  <Text role="heading" variant="heading">
+                  <Text
+                    role="heading"
+                    variant="heading"
+                    maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+                  >
                     {title}
                   </Text>
                   {subtitle !== undefined && (
-                    <Text variant="secondary" color="textMuted">
+                    <Text
+                      variant="secondary"
+                      color="textMuted"
+                      maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+                    >
                       {subtitle}
                     </Text>
                   )}
@@ -69,6 +77,7 @@ export function Sheet({
                 <Button
                   variant="plain"
                   size="compact"
+                  maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
                   label={closeLabel ?? t('common.done')}
                   onPress={onClose}
                 />

@@ -4,7 +4,7 @@ import type { AccessibilityProps } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { useLocale } from '../i18n';
-import { createStyles } from '../theme';
+import { createStyles, SPACING } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -59,6 +59,7 @@ const useStyles = createStyles((colors) => ({
   content: { backgroundColor: colors.surface },
   action: {
     minWidth: 80,
+    paddingHorizontal: SPACING.sm,
     gap: 2,
     alignItems: 'center',
     justifyContent: 'center',

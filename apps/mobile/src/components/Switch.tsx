@@ -14,7 +14,8 @@ export function Switch({ label, isOn, onChange }: SwitchProps): ReactNode {
   const { Switch: NativeSwitch } = useServices();
   return (
     <NativeSwitch
-      aria-label={label}
+      // The native switch ignores aria-label.
+      accessibilityLabel={label}
       value={isOn}
       onValueChange={onChange}
       trackColor={{ false: colors.border, true: colors.primary }}

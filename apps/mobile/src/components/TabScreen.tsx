@@ -2,12 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING } from '../theme';
+import { MAX_TITLE_FONT_SCALE, SPACING } from '../theme';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
-
-/** A title is large already, and stays on screen while the content scrolls. */
-export const MAX_TITLE_FONT_SCALE = 1.3;
 
 interface TabScreenProps {
   title: ReactNode;

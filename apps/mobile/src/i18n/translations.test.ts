@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { uniq } from 'es-toolkit/array';
-import { flattenObject } from 'es-toolkit/object';
+import { uniq } from 'es-toolkit/array/uniq';
+import { flattenObject } from 'es-toolkit/object/flattenObject';
 
 import * as en from './en';
 import * as zhHant from './zh-Hant';

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import { z } from 'zod';
 
 import { readAllItems, rejectWritesAfter, restoreWrites } from '../../testing/storageFaults';

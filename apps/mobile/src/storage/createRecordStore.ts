@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { chunk } from 'es-toolkit/array';
-import { delay } from 'es-toolkit/promise';
+import { chunk } from 'es-toolkit/array/chunk';
+import { delay } from 'es-toolkit/promise/delay';
 import pLimit from 'p-limit';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 

@@ -13,3 +13,6 @@ export const MIN_TOUCH_SIZE = 44;
 
 /** Native headers and the tab bar have a fixed height, so their text scales no further than this. */
 export const MAX_BAR_FONT_SCALE = 1.15;
+
+/** For titles and other text that stays on screen, which must leave room for what scrolls. */
+export const MAX_TITLE_FONT_SCALE = 1.3;

@@ -1,6 +1,6 @@
 import { getElement, type EpochMs } from '@twinrail/planner';
-import { unionBy } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
+import { unionBy } from 'es-toolkit/array/unionBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { findTripLeg, type Trip } from '../trips/trip';
 import { computeFireAt, IMMEDIATE_DELAY_MS, type Alarm } from './alarm';

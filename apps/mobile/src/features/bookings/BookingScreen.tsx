@@ -16,7 +16,7 @@ import {
 import { getAlightStop, getBoardStop } from '../../domain/journey';
 import { useLocale } from '../../i18n';
 import { useOpenScreen, type StackScreenProps } from '../../navigation';
-import { createStyles, SPACING } from '../../theme';
+import { createStyles, MAX_TITLE_FONT_SCALE, SPACING } from '../../theme';
 import { TimetablePlaceholder } from '../timetable/TimetablePlaceholder';
 import { useTimetableStore } from '../timetable/timetableStore';
 import { OperatorPage } from './OperatorPage';
@@ -47,7 +47,10 @@ export function BookingScreen({ route: { params } }: StackScreenProps<'Booking'>
             {formatDate(toTaiwanDate(leg.depAt))}
           </Text>
         </Row>
-        <Text variant="name">{`${departure} → ${arrival}`}</Text>
+        <Text
+          variant="name"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        >{`${departure} → ${arrival}`}</Text>
       </Column>
 
       {operator ? (
@@ -61,6 +64,7 @@ export function BookingScreen({ route: { params } }: StackScreenProps<'Booking'>
       <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}>
         <Button
           icon={Ticket}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           label={t('bookingPage.saveCode')}
           onPress={() => openScreen('BookingForm', params)}
         />

@@ -1,5 +1,5 @@
 import type { IsoDate, Timetable } from '@twinrail/planner';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { z } from 'zod';
 
 import { stationSummarySchema } from '../../domain/station';

@@ -1,5 +1,5 @@
 import { toTaiwanDate, type EpochMs, type Timetable } from '@twinrail/planner';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { createRecordStore } from '../../storage';
 import { bookingRecordSchema, type BookingRecord } from './bookingRecord';

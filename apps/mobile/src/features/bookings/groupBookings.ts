@@ -1,5 +1,5 @@
 import { toStartOfDay, type EpochMs } from '@twinrail/planner';
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 
 import type { DelayIndex } from '../delays/delayIndex';
 import { getBookingState, type BookingRecord } from './bookingRecord';

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { ReactNode } from 'react';
 

@@ -7,7 +7,6 @@ import { ScrollView, StyleSheet } from 'react-native';
 import {
   Icon,
   IconButton,
-  MAX_TITLE_FONT_SCALE,
   OperatorBadge,
   Row,
   TAB_CONTENT_STYLE,
@@ -16,7 +15,7 @@ import {
   Touchable,
 } from '../../components';
 import { useLocale } from '../../i18n';
-import { MIN_TOUCH_SIZE } from '../../theme';
+import { MAX_TITLE_FONT_SCALE, MIN_TOUCH_SIZE } from '../../theme';
 import { updateSettings } from '../settings/settingsStore';
 import { StationPicker } from '../stations/StationPicker';
 import { TimetablePlaceholder } from '../timetable/TimetablePlaceholder';

@@ -1,5 +1,5 @@
 import { getElement, type Direction, type Station, type Timetable } from '@twinrail/planner';
-import { maxBy } from 'es-toolkit/array';
+import { maxBy } from 'es-toolkit/array/maxBy';
 
 /** The cities that TRA's platform signs name. High-speed signs name the end of the line. */
 const SIGNPOSTED_STATION_IDS = new Set([

@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit/promise';
+import { delay } from 'es-toolkit/promise/delay';
 
 import { buildTestSnapshot, HSR_TAOYUAN, ZHONGLI } from '../../../testing/testNetwork';
 import type { LocationProvider } from '../../services';

@@ -1,6 +1,6 @@
 import type { Station } from '@twinrail/planner';
-import { minBy } from 'es-toolkit/array';
-import { withTimeout } from 'es-toolkit/promise';
+import { minBy } from 'es-toolkit/array/minBy';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 
 import { measureDistanceKm } from '../../domain/distance';
 import type { LocationPermission, LocationProvider } from '../../services';

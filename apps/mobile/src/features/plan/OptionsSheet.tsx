@@ -1,5 +1,5 @@
 import { OPERATORS, type Operator } from '@twinrail/planner';
-import { xor } from 'es-toolkit/array';
+import { xor } from 'es-toolkit/array/xor';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactNode } from 'react';

@@ -138,6 +138,15 @@ describe('Options', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Keep at least one railway ticked');
   });
 
+  it('names its switch with the prop that the native control reads', async () => {
+    await launchApp();
+
+    await pressControl(/^Options/);
+
+    const name = 'Only TRA trains that take IC cards';
+    expect(screen.getByLabelText(name)).toHaveProp('accessibilityLabel', name);
+  });
+
   it('applies to the next search, which lists the active options', async () => {
     await launchWithStations();
     await pressControl(/^Options/);
@@ -151,6 +160,20 @@ describe('Options', () => {
     expect(
       screen.getByText('Conventional only · IC card trains only on TRA · +10 min per transfer'),
     ).toBeOnTheScreen();
+  });
+});
+
+describe('The network card', () => {
+  it('counts the stations of the timetable', async () => {
+    await launchApp();
+
+    expect(screen.getByText('Two railways, 9 stations')).toBeOnTheScreen();
+  });
+
+  it('gives way to pinned routes', async () => {
+    await launchWithPinnedSearch();
+
+    expect(screen.queryByRole('img', { name: 'Map of both railways' })).toBeNull();
   });
 });
 

@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 
 import { BrandMark, Button, Column, TAB_CONTENT_STYLE, TabScreen } from '../../components';
 import { useLocale } from '../../i18n';
+import { MAX_TITLE_FONT_SCALE } from '../../theme';
 import { useSettingsStore } from '../settings/settingsStore';
 import { SampleTimetableTag, TimetableAgeNotice } from '../timetable/TimetableNotices';
 import { TimetablePlaceholder } from '../timetable/TimetablePlaceholder';
@@ -25,6 +26,7 @@ export function PlanScreen(): ReactNode {
         <Button
           variant="outlined"
           size="compact"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           icon={SlidersHorizontal}
           label={modesLabel}
           aria-label={`${t('options.title')}: ${modesLabel}`}

@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { Button, Row, SegmentedControl, SelectButton } from '../../components';
 import { useLocale } from '../../i18n';
 import { useNow, useServices } from '../../services';
+import { SPACING } from '../../theme';
 import {
   changeSchedule,
   DEPART_NOW,
@@ -49,7 +50,7 @@ export function ScheduleFields({ schedule, onChange }: ScheduleFieldsProps): Rea
         formatValue={(value) => t(`plan.timeMode.${value}`)}
         onSelect={(value) => onChange({ ...schedule, timeMode: value })}
       />
-      <Row wrap>
+      <Row wrap lineGap={SPACING.sm}>
         <SelectButton
           icon={Calendar}
           label={t('plan.date')}

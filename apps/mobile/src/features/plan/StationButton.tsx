@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { OperatorBadge, Row, Text, Touchable } from '../../components';
 import type { StationSummary } from '../../domain/station';
 import { useLocale } from '../../i18n';
+import { MAX_TITLE_FONT_SCALE } from '../../theme';
 import type { StationRole } from './planStore';
 
 interface StationButtonProps {
@@ -27,14 +28,21 @@ export function StationButton({ stationRole, station, onPress }: StationButtonPr
       </Text>
       {station ? (
         <Row wrap>
-          <Text variant="time">{formatName(station)}</Text>
+          <Text variant="time" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+            {formatName(station)}
+          </Text>
           <OperatorBadge operator={station.operator} />
           <Text variant="secondary" color="textMuted">
             {formatOtherName(station)}
           </Text>
         </Row>
       ) : (
-        <Text variant="time" color="textMuted" style={styles.placeholder}>
+        <Text
+          variant="time"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          color="textMuted"
+          style={styles.placeholder}
+        >
           {t(`plan.prompt.${stationRole}`)}
         </Text>
       )}

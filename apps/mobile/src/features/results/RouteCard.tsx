@@ -84,21 +84,19 @@ export const RouteCard = memo(function RouteCard({
               {riskLabel}
             </IconText>
           )}
-          <Row wrap>
-            <Text variant="secondary" color="textMuted">
-              {joinDetails(
-                formatTransfers(route.transferCount),
-                route.transferCount > 0 && formatWait(route.waitMinutes),
+          <Row wrap justify="flex-end">
+            <Row wrap style={styles.details}>
+              <Text variant="secondary" color="textMuted">
+                {joinDetails(
+                  formatTransfers(route.transferCount),
+                  route.transferCount > 0 && formatWait(route.waitMinutes),
+                )}
+              </Text>
+              {tagLabel !== undefined && (
+                <Badge label={tagLabel} tone={tag === 'last' ? 'danger' : 'success'} />
               )}
-            </Text>
-            {tagLabel !== undefined && (
-              <Badge label={tagLabel} tone={tag === 'last' ? 'danger' : 'success'} />
-            )}
-            <Text
-              variant={hasFare ? 'name' : 'secondary'}
-              color={hasFare ? 'text' : 'textMuted'}
-              style={styles.fare}
-            >
+            </Row>
+            <Text variant={hasFare ? 'name' : 'secondary'} color={hasFare ? 'text' : 'textMuted'}>
               {formatFare(route.totalFareNtd)}
             </Text>
           </Row>
@@ -108,4 +106,4 @@ export const RouteCard = memo(function RouteCard({
   );
 });
 
-const styles = StyleSheet.create({ fare: { marginLeft: 'auto' } });
+const styles = StyleSheet.create({ details: { flexGrow: 1, flexBasis: 150 } });

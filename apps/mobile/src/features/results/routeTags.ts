@@ -7,7 +7,8 @@ import {
   type RouteQuery,
   type Timetable,
 } from '@twinrail/planner';
-import { minBy, uniqBy } from 'es-toolkit/array';
+import { minBy } from 'es-toolkit/array/minBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { DelayIndex } from '../delays/delayIndex';
 import { getRouteStatus } from './getRouteStatus';

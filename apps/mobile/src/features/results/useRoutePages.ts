@@ -8,7 +8,7 @@ import {
   type RouteQuery,
   type Timetable,
 } from '@twinrail/planner';
-import { differenceBy } from 'es-toolkit/array';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
 import { useMemo, useState } from 'react';
 
 import { searchAdjacentPage, type PageDirection } from './searchAdjacentPage';

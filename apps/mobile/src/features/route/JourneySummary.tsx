@@ -1,27 +1,23 @@
 import { toTaiwanDate } from '@twinrail/planner';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Card, Column, LeaderRow, Text, TimeRange } from '../../components';
+import { Column, LeaderRow, Text, TimeRange } from '../../components';
 import { computeJourneyTotals, type Journey } from '../../domain/journey';
 import { joinDetails, joinSpokenDetails, useLocale } from '../../i18n';
-import { useIsNarrow } from '../../theme';
-import { RouteMap } from './RouteMap';
-
-const MIN_WIDTH_FOR_SIDE_MAP = 310;
+import { MapCard } from '../map/MapCard';
+import { RouteMap } from '../map/RouteMap';
 
 export function JourneySummary({ journey }: { journey: Journey }): ReactNode {
   const { t, formatDuration, formatSpokenDuration, formatFare, formatSpokenFare, formatTransfers } =
     useLocale();
-  const isStacked = useIsNarrow(MIN_WIDTH_FOR_SIDE_MAP);
   const { depAt, arrAt, totalMinutes, waitMinutes, transferCount, totalFareNtd } =
     computeJourneyTotals(journey);
   const rideMinutes = totalMinutes - waitMinutes;
   const transfers = formatTransfers(transferCount);
 
   return (
-    <Card style={!isStacked && styles.sideBySide}>
-      <Column fill={!isStacked} gap="xs" style={styles.totals}>
+    <MapCard map={<RouteMap journey={journey} />}>
+      <Column gap="xs">
         <TimeRange depAt={depAt} arrAt={arrAt} referenceDate={toTaiwanDate(depAt)} />
         <Text
           color="textMuted"
@@ -45,9 +41,6 @@ export function JourneySummary({ journey }: { journey: Journey }): ReactNode {
           spokenValue={formatSpokenFare(totalFareNtd)}
         />
       </Column>
-      <RouteMap journey={journey} />
-    </Card>
+    </MapCard>
   );
 }
-
-const styles = StyleSheet.create({ sideBySide: { flexDirection: 'row' }, totals: { padding: 14 } });

@@ -16,9 +16,9 @@ function describeProblem(
   const values = {
     train: formatTrain(leg),
     station: formatStation(getBoardStop(leg)),
-    minutes: expectedGapMinutes ?? 0,
+    count: expectedGapMinutes ?? 0,
   };
-  const isMissed = problem === 'connectionAtRisk' && values.minutes <= 0;
+  const isMissed = problem === 'connectionAtRisk' && values.count <= 0;
   return t(isMissed ? 'route.connectionMissed' : `route.problem.${problem}.message`, values);
 }
 

@@ -105,7 +105,7 @@ describe('delays on Route Detail', () => {
     await openTripWithReport({ trains: [LATE_207] });
 
     expect(screen.getByRole('alert')).toHaveTextContent(
-      /Connection at risk.*Only 8 min to catch HSR 625 at HSR Nangang/,
+      /Connection at risk.*Only 8 minutes to catch HSR 625 at HSR Nangang/,
     );
     expect(screen.getByText('wait 8 min')).toBeOnTheScreen();
   });

@@ -1,5 +1,5 @@
 import type { EpochMs, RouteQuery } from '@twinrail/planner';
-import { union } from 'es-toolkit/array';
+import { union } from 'es-toolkit/array/union';
 
 import { getAlightStop, getFirstLeg, type Journey } from '../../domain/journey';
 import { createQuery, type SearchOptions } from '../results/createQuery';

@@ -6,7 +6,7 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button, Row, Text } from '../../components';
 import { useLocale } from '../../i18n';
-import { createStyles, SPACING } from '../../theme';
+import { createStyles, MAX_TITLE_FONT_SCALE, SPACING } from '../../theme';
 import { TimetablePlaceholder } from '../timetable/TimetablePlaceholder';
 import { useTimetable } from '../timetable/timetableStore';
 import { recordRecentStations } from './recentStations';
@@ -43,10 +43,15 @@ export function StationPicker({ title, onSelect, onClose }: StationPickerProps):
       <SafeAreaProvider>
         <SafeAreaView edges={['top']} style={styles.page}>
           <Row justify="space-between" style={styles.header}>
-            <Text role="heading" variant="heading">
+            <Text role="heading" variant="heading" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
               {title}
             </Text>
-            <Button variant="plain" label={t('common.cancel')} onPress={onClose} />
+            <Button
+              variant="plain"
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+              label={t('common.cancel')}
+              onPress={onClose}
+            />
           </Row>
           {timetable ? (
             <StationSearch timetable={timetable} onSelect={handleSelect} />

@@ -1,5 +1,5 @@
 import { OPERATORS, type Operator } from '@twinrail/planner';
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 
 import { normalizeName } from './normalizeName';
 

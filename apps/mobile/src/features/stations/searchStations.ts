@@ -1,5 +1,5 @@
 import { getStation, type Line, type Station, type Timetable } from '@twinrail/planner';
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { toPhoneticKey } from './normalizeName';
 import { listStems, parseSearchText, type StationQuery } from './parseSearchText';

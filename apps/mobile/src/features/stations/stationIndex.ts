@@ -1,5 +1,5 @@
 import { getStation, type Line, type Station, type Timetable } from '@twinrail/planner';
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { normalizeName, toPhoneticKey } from './normalizeName';
 import { findPairedStation } from './stationLinks';

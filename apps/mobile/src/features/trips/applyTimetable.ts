@@ -1,5 +1,5 @@
 import { isDateCovered, type EpochMs, type Timetable } from '@twinrail/planner';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { JourneyLeg } from '../../domain/journey';
 import { findRide, findTrainDetails } from '../../domain/train';

@@ -1,5 +1,5 @@
 import type { EpochMs } from '@twinrail/planner';
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import { listRiddenStops } from '../../domain/journey';
 import type { TrackedLeg } from '../route/trackJourney';

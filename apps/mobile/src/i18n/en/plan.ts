@@ -31,6 +31,11 @@ export const plan = {
     unknownStation: 'A station in this search no longer exists.',
     arrivalInPast: 'That arrival time has already passed.',
   },
+  network: {
+    title: 'Two railways, {{stationCount}} stations',
+    map: 'Map of both railways',
+    offline: 'Timetables are on your phone, so search needs no signal.',
+  },
   pinned: {
     title: 'Pinned routes',
     hint: 'Pin a search in History to see its next train here.',

@@ -29,7 +29,8 @@ export const route = {
   problem: {
     connectionAtRisk: {
       title: 'Connection at risk',
-      message: 'Only {{minutes}} min to catch {{train}} at {{station}}.',
+      message_one: 'Only {{count}} minute to catch {{train}} at {{station}}.',
+      message_other: 'Only {{count}} minutes to catch {{train}} at {{station}}.',
     },
     cancelled: {
       title: 'Train cancelled',

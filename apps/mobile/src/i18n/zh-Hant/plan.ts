@@ -31,6 +31,11 @@ export const plan = {
     unknownStation: '這筆查詢中有車站已不存在。',
     arrivalInPast: '這個抵達時間已經過了。',
   },
+  network: {
+    title: '雙鐵 {{stationCount}} 站，一次查好',
+    map: '臺鐵與高鐵路線圖',
+    offline: '時刻表就在手機裡，沒有訊號也能查詢路線。',
+  },
   pinned: {
     title: '常用路線',
     hint: '在歷史紀錄釘選路線，這裡就會顯示下一班車。',

@@ -28,7 +28,7 @@ export const route = {
   problem: {
     connectionAtRisk: {
       title: '可能趕不上轉乘',
-      message: '在{{station}}轉乘{{train}} 只剩 {{minutes}} 分鐘。',
+      message_other: '在{{station}}轉乘{{train}} 只剩 {{count}} 分鐘。',
     },
     cancelled: {
       title: '列車停駛',

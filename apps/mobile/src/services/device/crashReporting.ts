@@ -1,5 +1,5 @@
 import * as Sentry from '@sentry/react-native';
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import { Platform } from 'react-native';
 
 import { version } from '../../../package.json';

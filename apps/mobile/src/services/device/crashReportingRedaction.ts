@@ -1,5 +1,5 @@
 import type { ErrorEvent, Exception, StackFrame } from '@sentry/react-native';
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 
 const BUNDLE_FILENAMES = ['app:///index.android.bundle', 'app:///main.jsbundle'];
 
