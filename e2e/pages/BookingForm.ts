@@ -10,8 +10,6 @@ export interface BookingValues extends Partial<Record<(typeof TEXT_FIELDS)[numbe
 }
 
 export class BookingForm extends Screen {
-  readonly saveButton = this.getButton(this.t('bookingForm.save'));
-
   async fillForm(values: BookingValues): Promise<void> {
     for (const field of ['from', 'to'] as const) {
       const station = values[field];
@@ -31,7 +29,7 @@ export class BookingForm extends Screen {
 
   async submitForm(values: BookingValues): Promise<void> {
     await this.fillForm(values);
-    await this.saveButton.click();
+    await this.getButton(this.t('bookingForm.save')).click();
   }
 
   /** Submits valid `values` and waits until the form has closed. */

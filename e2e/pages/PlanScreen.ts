@@ -13,19 +13,22 @@ export interface Search {
 }
 
 export class PlanScreen extends Screen {
+  readonly fromButton = this.getValueButton(this.t('plan.label.from'));
+  readonly toButton = this.getValueButton(this.t('plan.label.to'));
   readonly searchButton = this.getButton(this.t('plan.search'));
 
-  /** The form also paints briefly before a first download, but without this heading. */
+  /** Waits for the cache's manifest too, because the form also paints before a first download. */
   async waitUntilLoaded(): Promise<void> {
-    await this.getHeading(this.t('plan.pinned.title')).waitFor();
+    await this.page.waitForFunction(() => localStorage.getItem('timetable'));
+    await this.searchButton.waitFor();
   }
 
   /** Fields that `search` leaves out keep their values. */
   async fillForm({ from, to, via, timeMode, date, time }: Search): Promise<void> {
     await this.waitUntilLoaded();
-    await this.getValueButton(this.t('plan.label.from')).click();
+    await this.fromButton.click();
     await this.pickStation(from);
-    await this.getValueButton(this.t('plan.label.to')).click();
+    await this.toButton.click();
     await this.pickStation(to);
     if (via) {
       await this.getButton(this.t('plan.addVia')).click();

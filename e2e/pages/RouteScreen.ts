@@ -1,3 +1,5 @@
+import type { Locator } from '@playwright/test';
+
 import { parseLegLabel, type LegValues } from '../support/parseText';
 import { readLabels } from '../support/readLabels';
 import { Screen } from './Screen';
@@ -11,6 +13,10 @@ export class RouteScreen extends Screen {
   readonly alarmButtons = this.getButton(this.t('alarms.status.off'));
   readonly rerouteButtons = this.getButton(this.t('route.findAnotherWay'));
   readonly stops = this.page.getByRole('listitem');
+
+  getMarkedStop(mark: 'board' | 'alight'): Locator {
+    return this.stops.filter({ hasText: this.t(`stops.mark.${mark}`) });
+  }
 
   async readLegs(): Promise<LegValues[]> {
     return (await readLabels(this.legs)).map(parseLegLabel);

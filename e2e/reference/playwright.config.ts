@@ -1,6 +1,11 @@
 import { defineConfig } from '@playwright/test';
 
-import { createConfig, getDevelopmentDatabaseUrl } from '../support/createConfig';
+import { createConfig } from '../support/createConfig';
 
-// Run `import_timetable` on the recorded feed first. The server keeps an imported timetable.
-export default defineConfig(createConfig(getDevelopmentDatabaseUrl()));
+// No default: a server on a frozen clock would republish the development database's timetable.
+const databaseUrl = process.env.DATABASE_URL;
+if (!databaseUrl) {
+  throw new Error('DATABASE_URL must name a database into which the recorded feed was imported.');
+}
+
+export default defineConfig(createConfig(databaseUrl));

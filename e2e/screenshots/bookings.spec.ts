@@ -45,7 +45,7 @@ test('Booking', async ({ app, page, t, captureState }) => {
   await captureState('booking-error', app.getHeading(t('bookingPage.failure.title')));
 
   await app.getButton(t('bookingPage.saveCode')).click();
-  await captureState('booking-form-empty', app.bookingForm.saveButton);
+  await captureState('booking-form-empty', app.getTextbox(t('bookingForm.field.code')));
 
   await app.bookingForm.submitForm({ code: 'A!', tickets: '11' });
   await captureState('booking-form-invalid', app.getText(t('bookingForm.error.code')));
@@ -68,16 +68,17 @@ test.describe('Bookings', () => {
       await app.bookingForm.saveBooking(booking);
     }
     await app.waitUntilToastHidden(t('bookingForm.saved'));
-    await captureState('bookings-filled', app.getHeading(t('bookings.earlier')));
+    await captureState('bookings-filled', app.getText(t('bookings.state.active')));
   });
 
   test('with long names', async ({ app, page, t, captureState }) => {
+    const fromButton = app.getValueButton(t('bookingForm.field.from'));
     const menuButton = app.getButton(t('bookings.menu', { code: LONGEST_CODE }));
     await app.getButton(t('bookings.add')).click();
-    await captureState('booking-form-manual', app.bookingForm.saveButton);
+    await captureState('booking-form-manual', fromButton);
 
     await app.bookingForm.fillForm({ from: CHANG_JUNG, to: SCIENCE_MUSEUM });
-    await captureState('booking-form-long-names', app.bookingForm.saveButton);
+    await captureState('booking-form-long-names', fromButton);
 
     await app.bookingForm.saveBooking({ trainNumber: '3758', code: LONGEST_CODE, tickets: '10' });
     await app.waitUntilToastHidden(t('bookingForm.saved'));

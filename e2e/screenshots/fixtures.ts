@@ -11,8 +11,8 @@ export interface ScreenshotOptions {
 }
 
 interface ScreenshotFixtures {
-  /** Writes `name`.png in both themes, once `evidence` shows that the state has been reached. */
-  captureState: (name: string, evidence: Locator) => Promise<void>;
+  /** Waits for `subject`, scrolls it into view, and writes `name`.png in both themes. */
+  captureState: (name: string, subject: Locator) => Promise<void>;
 }
 
 /** Repeats until two screenshots are equal, so that lists have rendered and motion has ended. */
@@ -48,8 +48,9 @@ export const test = base.extend<ScreenshotOptions & ScreenshotFixtures>({
   },
 
   async captureState({ page }, use, { project }) {
-    await use(async (name, evidence) => {
-      await expect(evidence.first()).toBeVisible();
+    await use(async (name, subject) => {
+      await expect(subject.first()).toBeVisible();
+      await subject.first().scrollIntoViewIfNeeded();
       for (const colorScheme of ['light', 'dark'] as const) {
         await page.emulateMedia({ colorScheme });
         await writeStableScreenshot(

@@ -26,7 +26,8 @@ test('Live Board with live data', async ({ app, api, t, captureState }) => {
   await app.launch();
   await app.openTab('LiveBoard');
   await app.liveBoard.chooseStation(ZHONGLI);
-  await captureState('live-filled', app.getText(t('delays.cancelled')));
+  await captureState('live-filled', app.liveBoard.liveTag);
+  await captureState('live-cancelled', app.getText(t('delays.cancelled')));
 
   await app.liveBoard.chooseStation(CHANG_JUNG);
   await captureState('live-long-names', app.liveBoard.liveTag);

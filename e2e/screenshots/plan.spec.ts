@@ -20,7 +20,8 @@ test('Plan on first launch', async ({ app, t, captureState }) => {
   await captureState('plan-first-launch-error', app.getText(t('timetable.failure.refused')));
 
   await app.launch({ api: 'ok' });
-  await captureState('plan-first-launch', app.getText(t('timetable.sample')));
+  await app.plan.waitUntilLoaded();
+  await captureState('plan-first-launch', app.plan.fromButton);
 
   await app.plan.searchButton.click();
   await captureState('plan-invalid', app.getText(t('plan.error.fromMissing')));
@@ -29,7 +30,7 @@ test('Plan on first launch', async ({ app, t, captureState }) => {
 test('Plan with a search', async ({ app, page, t, captureState }) => {
   await app.launch();
   await app.plan.fillForm({ from: RUIFANG, to: TAINAN });
-  await captureState('plan-filled', app.plan.searchButton);
+  await captureState('plan-filled', app.plan.fromButton);
 
   await app.getValueButton(t('plan.date')).click();
   await captureState('plan-date-picker', page.getByRole('dialog'));
@@ -47,14 +48,14 @@ test('Plan with a search', async ({ app, page, t, captureState }) => {
     via: HSR_ZUOYING,
     timeMode: 'arrival',
   });
-  await captureState('plan-long-names', app.getButton(t('plan.leaveNow')));
+  await captureState('plan-long-names', app.plan.fromButton);
 });
 
 test('Station Picker', async ({ app, t, captureState }) => {
   const searchField = app.getTextbox(t('stations.searchLabel'));
   await app.launch();
   await app.plan.waitUntilLoaded();
-  await app.getValueButton(t('plan.label.from')).click();
+  await app.plan.fromButton.click();
   await captureState('stations-first-launch', app.getHeading(t('rail.operatorName.HSR')));
 
   await searchField.fill(app.locale.formatName(TAICHUNG));
@@ -65,7 +66,7 @@ test('Station Picker', async ({ app, t, captureState }) => {
 
   await app.pickStation(RUIFANG);
   await app.plan.fillForm({ from: CHANG_JUNG, to: SCIENCE_MUSEUM });
-  await app.getValueButton(t('plan.label.to')).click();
+  await app.plan.toButton.click();
   await captureState('stations-recent-long-names', app.getHeading(t('stations.recent')));
 });
 

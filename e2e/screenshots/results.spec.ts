@@ -17,7 +17,7 @@ import { test } from './fixtures';
 test('Results', async ({ app, t, captureState }) => {
   await app.launch();
   await app.plan.runSearch(COMBINED_ROUTE);
-  await captureState('results-filled', app.results.laterButton);
+  await captureState('results-filled', app.results.cards);
 
   await app.results.sortButton.click();
   await captureState('results-sort-sheet', app.getRadio(t('results.sortOrder.fare')));
@@ -30,7 +30,7 @@ test('Results', async ({ app, t, captureState }) => {
 test('Results with notices', async ({ app, t, captureState }) => {
   await app.launch();
   await app.plan.runSearch({ from: CHANG_JUNG, to: SCIENCE_MUSEUM });
-  await captureState('results-long-names', app.results.laterButton);
+  await captureState('results-long-names', app.results.cards);
 
   await app.goBack();
   await app.options.changeOption(app.options.icCardSwitch);
@@ -54,7 +54,7 @@ test('Results late at night', async ({ app, t, captureState }) => {
 test('Results by arrival time', async ({ app, captureState }) => {
   await app.launch();
   await app.plan.runSearch({ ...HIGH_SPEED_ROUTE, timeMode: 'arrival', time: '13:00' });
-  await captureState('results-arrive-by', app.results.laterButton);
+  await captureState('results-arrive-by', app.results.cards.last());
 });
 
 test('Results during a disruption', async ({ app, api, t, captureState }) => {
@@ -65,6 +65,7 @@ test('Results during a disruption', async ({ app, api, t, captureState }) => {
   await app.launch();
   await app.plan.runSearch(COMBINED_ROUTE);
   await captureState('results-disrupted', app.getText(SIGNAL_FAULT_ALERT.title));
+  await captureState('results-cancelled', app.getText(t('delays.cancelled')));
 
   await app.getButton(t('delays.alert.details')).click();
   await captureState('results-alert-sheet', app.getText(SIGNAL_FAULT_ALERT.description));
@@ -86,9 +87,7 @@ test('Results from an incomplete timetable', async ({ app, api, t, captureState 
   }));
   await app.launch();
   await app.plan.runSearch(COMBINED_ROUTE);
-  const missingFare = app.getText(t('rail.fareUnavailable')).first();
-  await missingFare.scrollIntoViewIfNeeded();
-  await captureState('results-fare-unavailable', missingFare);
+  await captureState('results-fare-unavailable', app.getText(t('rail.fareUnavailable')));
 
   await app.goBack();
   await app.plan.runSearch({ ...COMBINED_ROUTE, date: '2027-01-15' });

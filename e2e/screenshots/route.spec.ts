@@ -6,13 +6,13 @@ import { test } from './fixtures';
 test('Route Detail and Train Stops', async ({ app, t, captureState }) => {
   await app.launch();
   await app.openRoute(COMBINED_ROUTE);
-  await captureState('route-filled', app.route.legs);
+  await captureState('route-filled', app.getText('09:26'));
+  await captureState('route-last-leg', app.route.legs.last());
 
   await app.route.legs.first().click();
-  await captureState('stops-filled', app.route.stops);
+  await captureState('stops-filled', app.route.getMarkedStop('board'));
 
   await app.goBack();
-  await app.route.alarmButtons.last().scrollIntoViewIfNeeded();
   await app.route.saveTrip();
   await captureState('route-saved', app.getText(t('trips.saved')));
 });
@@ -25,9 +25,7 @@ test('Route Detail with long names', async ({ app, t, captureState }) => {
   await app.route.saveTrip();
   await app.waitUntilToastHidden(t('trips.saved'));
   await app.route.legs.last().click();
-  const alightStop = app.route.stops.filter({ hasText: t('stops.mark.alight') });
-  await alightStop.scrollIntoViewIfNeeded();
-  await captureState('stops-long-names', alightStop);
+  await captureState('stops-long-names', app.route.getMarkedStop('alight'));
 
   await app.route.alarmButtons.click();
   await captureState('alarm-long-names', app.alarm.setButton);
@@ -41,7 +39,7 @@ test('Route Detail during a disruption', async ({ app, api, t, captureState }) =
   await captureState('route-delayed', app.getText(t('route.problem.connectionAtRisk.title')));
 
   await app.route.legs.first().click();
-  await captureState('stops-delayed', app.route.stops);
+  await captureState('stops-delayed', app.route.getMarkedStop('board'));
 
   await api.setDelays({ trains: { 551: { isCancelled: true } }, alerts: [SIGNAL_FAULT_ALERT] });
   await app.launch();
@@ -49,7 +47,7 @@ test('Route Detail during a disruption', async ({ app, api, t, captureState }) =
   await captureState('route-cancelled', app.getText(t('route.problem.cancelled.title')));
 
   await app.route.legs.first().click();
-  await captureState('stops-cancelled', app.route.stops);
+  await captureState('stops-cancelled', app.route.getMarkedStop('board'));
 });
 
 test('Alarm Setup', async ({ app, t, captureState }) => {

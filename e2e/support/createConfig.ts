@@ -23,7 +23,7 @@ const CHROMIUM_ARGUMENTS = [
 ];
 
 /** Resolves DATABASE_URL as the server's development settings do. */
-export function getDevelopmentDatabaseUrl(): string {
+function getDevelopmentDatabaseUrl(): string {
   const envPath = path.join(ROOT_DIRECTORY, 'apps/server/.env');
   const fileEnv: NodeJS.Dict<string> = {
     ...(existsSync(envPath) && parseEnv(readFileSync(envPath, 'utf8'))),

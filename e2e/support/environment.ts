@@ -1,4 +1,5 @@
 export const HOST = '127.0.0.1';
+/** E2E_PORT moves both ports, so that two runs can share a machine. */
 export const API_PORT = Number(process.env.E2E_PORT ?? 8200);
 export const APP_PORT = API_PORT + 1;
 export const API_URL = `http://${HOST}:${API_PORT}`;

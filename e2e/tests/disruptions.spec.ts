@@ -22,7 +22,7 @@ test('a delay shows on Results, Route Detail, Train Stops and My Trips', async (
 
   await app.route.saveTrip();
   await app.route.legs.first().click();
-  await expect(app.route.stops.filter({ hasText: 'Banqiao' })).toContainText(/10:12.*10:09/);
+  await expect(app.route.getMarkedStop('alight')).toContainText(/10:12.*10:09/);
 
   await app.openTab('Trips');
   await expect(app.getJourneyCard(RUIFANG, TAINAN)).toContainText('3 min late');

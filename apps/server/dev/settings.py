@@ -41,3 +41,9 @@ FROZEN_TIME = env.str("FROZEN_TIME", default="")
 if FROZEN_TIME:
     # On a frozen clock the throttle would never forget a request.
     REST_FRAMEWORK = {**REST_FRAMEWORK, "DEFAULT_THROTTLE_CLASSES": []}
+    # Successful requests would bury the results of the tests that freeze the clock.
+    LOGGING = {
+        "version": 1,
+        "disable_existing_loggers": False,
+        "loggers": {"django.channels.server": {"level": "WARNING"}},
+    }
