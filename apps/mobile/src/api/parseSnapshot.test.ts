@@ -4,7 +4,7 @@ import {
   searchRoutes,
   type Snapshot,
 } from '@twinrail/planner';
-import { set } from 'es-toolkit/compat/set';
+import set from 'es-toolkit/compat/set';
 import { flattenObject } from 'es-toolkit/object/flattenObject';
 import fc from 'fast-check';
 

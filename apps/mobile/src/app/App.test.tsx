@@ -105,6 +105,18 @@ it('lists a saved trip although the settings and another trip are damaged', asyn
   expect(screen.getByText(/Ruifang → Tainan/)).toBeOnTheScreen();
 });
 
+it('reports a failed read as such, and not as a failed write', async () => {
+  const { getAllKeys } = AsyncStorage;
+  AsyncStorage.getAllKeys = () => Promise.reject(new Error('database is locked'));
+  await launchApp();
+  AsyncStorage.getAllKeys = getAllKeys;
+
+  await openTab('My Trips');
+
+  expect(screen.getByText('Couldn’t open your saved data')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Couldn’t save/)).toBeNull();
+});
+
 describe('when a screen throws', () => {
   const error = new Error('render failed');
   const reportError = jest.fn();
