@@ -84,8 +84,15 @@ export class Screen {
     await expect(this.getText(message)).not.toBeInViewport();
   }
 
-  async goBack(): Promise<void> {
+  getBackButton(): Locator {
     // React Navigation's browser header names this control in English only.
-    await this.page.getByLabel(/back$/).filter({ visible: true }).click();
+    return this.page.getByLabel(/back$/).filter({ visible: true });
+  }
+
+  /** Waits until the screen has closed. A locator would match the previous screen's button too. */
+  async goBack(): Promise<void> {
+    const button = await this.getBackButton().elementHandle();
+    await button.click();
+    await button.waitForElementState('hidden');
   }
 }

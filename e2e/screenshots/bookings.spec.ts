@@ -50,7 +50,7 @@ test('Booking', async ({ app, page, t, captureState }) => {
   await app.bookingForm.submitForm({ code: 'A!', tickets: '11' });
   await captureState('booking-form-invalid', app.getText(t('bookingForm.error.code')));
 
-  await app.goBack();
+  await app.getBackButton().click();
   await captureState('booking-form-discard-dialog', page.getByRole('alertdialog'));
 });
 

@@ -15,7 +15,7 @@ test('My Trips through a week', async ({ app, page, t, captureState }) => {
   await app.launch({ alarms: 'granted' });
   await app.saveRoute({ ...LONG_NAME_ROUTE, date: '2027-01-12' });
   await app.launch();
-  await app.saveRoute({ ...HIGH_SPEED_ROUTE, date: '2027-01-11' });
+  await app.saveRoute({ ...HIGH_SPEED_ROUTE, date: '2027-01-11', time: '10:15' });
   await app.route.openBookingForm();
   await app.bookingForm.saveBooking({ code: '07731540' });
   await app.launch();
