@@ -134,7 +134,8 @@ FEED_TOKEN_URL = env.str("FEED_TOKEN_URL", default="")
 # Django's error reports hide the settings that have AUTH in their name.
 FEED_AUTH_CLIENT_ID = env.str("FEED_CLIENT_ID", default="")
 FEED_AUTH_CLIENT_SECRET = env.str("FEED_CLIENT_SECRET", default="")
-FEED_RATE_LIMIT = env.str("FEED_RATE_LIMIT", default="5/minute")
+FEED_FREE_TIER_RATE_LIMIT = "5/minute"
+FEED_RATE_LIMIT = env.str("FEED_RATE_LIMIT", default=FEED_FREE_TIER_RATE_LIMIT)
 FEED_RATE_LIMIT_STORAGE_URL = "memory://"
 FEED_TIMEOUT_SECONDS = env.float("FEED_TIMEOUT_SECONDS", default=20)
 FEED_MAX_ATTEMPTS = env.int("FEED_MAX_ATTEMPTS", default=4)
@@ -142,7 +143,10 @@ FEED_CACHE_DIRECTORY = Path(
     env.str("FEED_CACHE_DIRECTORY", default=str(BASE_DIR / "var" / "feed-cache"))
 )
 
-LIVE_POLLING_ENABLED = env.bool("LIVE_POLLING_ENABLED", default=True)
+# Polling would spend the free tier's monthly quota in 30 hours, and stop the daily import.
+LIVE_POLLING_ENABLED = env.bool(
+    "LIVE_POLLING_ENABLED", default=FEED_RATE_LIMIT != FEED_FREE_TIER_RATE_LIMIT
+)
 LIVE_SOCKET_ENABLED = env.bool("LIVE_SOCKET_ENABLED", default=False)
 LIVE_SOCKET_INTERVAL_SECONDS = 5
 

@@ -52,14 +52,20 @@ def test_no_proxy_is_trusted_by_default():
     assert not hasattr(settings, "SECURE_PROXY_SSL_HEADER")
 
 
-def test_delays_are_polled_every_60_seconds():
-    assert load_settings().CELERY_BEAT_SCHEDULE["poll-delays"]["schedule"] == 60
+def test_delays_are_polled_every_60_seconds_on_a_paid_tier():
+    schedule = load_settings(FEED_RATE_LIMIT="5/second").CELERY_BEAT_SCHEDULE
+
+    assert schedule["poll-delays"]["schedule"] == 60
+
+
+def test_delays_are_not_polled_on_the_free_tier():
+    assert "poll-delays" not in load_settings().CELERY_BEAT_SCHEDULE
 
 
 def test_live_polling_can_be_disabled():
-    schedule = load_settings(LIVE_POLLING_ENABLED="false").CELERY_BEAT_SCHEDULE
+    settings = load_settings(FEED_RATE_LIMIT="5/second", LIVE_POLLING_ENABLED="false")
 
-    assert schedule.keys() == {"import-feed", "roll-timetable"}
+    assert settings.CELERY_BEAT_SCHEDULE.keys() == {"import-feed", "roll-timetable"}
 
 
 def test_public_request_limit_is_configurable():
