@@ -60,6 +60,7 @@ export function Sheet({
                   <Text
                     role="heading"
                     variant="heading"
+                    numberOfLines={2}
                     maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
                   >
                     {title}
