@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useTheme, type ColorName } from '../theme';
@@ -12,7 +12,7 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the label. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = 20,
   color = 'textMuted',
@@ -24,4 +24,4 @@ export function Icon({
       <Glyph size={size} color={colors[color]} fill={isFilled ? colors[color] : 'none'} />
     </View>
   );
-}
+});

@@ -2,7 +2,6 @@
 import 'intl-pluralrules';
 
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 
 import * as en from './en';
 import * as zhHant from './zh-Hant';
@@ -15,7 +14,7 @@ declare module 'i18next' {
 
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
   lng: 'zh-Hant',
   fallbackLng: 'en',
   resources: { 'zh-Hant': { translation: zhHant }, en: { translation: en } },

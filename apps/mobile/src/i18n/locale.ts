@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
 
 import { createRailFormatters, type RailFormatters } from './createRailFormatters';
 import { createTimeFormatters, type TimeFormatters } from './createTimeFormatters';
@@ -35,8 +35,11 @@ export function setLanguage(language: Language): void {
   if (language !== i18n.language) void i18n.changeLanguage(language);
 }
 
+function subscribeToLanguage(listener: () => void): () => void {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
+}
+
 export function useLocale(): Locale {
-  // Subscribes the component to language changes.
-  useTranslation();
-  return getCurrentLocale();
+  return useSyncExternalStore(subscribeToLanguage, getCurrentLocale);
 }

@@ -3,7 +3,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { Fragment, useMemo, type ReactNode } from 'react';
 
-import { Card, Divider, Icon, Row, Text } from '../../components';
+import { Card, Divider, Icon, Row, Text, useHasPainted } from '../../components';
 import { getTrainId } from '../../domain/train';
 import { useLocale } from '../../i18n';
 import { createStyles } from '../../theme';
@@ -11,6 +11,8 @@ import { ArrivalRow } from './ArrivalRow';
 import type { BoardRow } from './boardRows';
 import { EmptyColumn } from './EmptyColumn';
 import { findHeading } from './findHeading';
+
+const FIRST_SCREEN_ROW_COUNT = 9;
 
 interface BoardColumnProps {
   timetable: Timetable;
@@ -27,6 +29,7 @@ export function BoardColumn({ timetable, station, direction, rows }: BoardColumn
     [timetable, station, direction],
   );
   const title = t(`live.direction.${direction}`);
+  const paintedRows = useHasPainted() ? rows : rows.slice(0, FIRST_SCREEN_ROW_COUNT);
 
   return (
     <Card role="group" aria-label={title}>
@@ -44,7 +47,7 @@ export function BoardColumn({ timetable, station, direction, rows }: BoardColumn
       {rows.length === 0 && (
         <EmptyColumn timetable={timetable} station={station} direction={direction} />
       )}
-      {rows.map((row) => (
+      {paintedRows.map((row) => (
         <Fragment key={`${getTrainId(row)}-${row.scheduledAt}`}>
           <Divider />
           <ArrivalRow timetable={timetable} station={station} row={row} />

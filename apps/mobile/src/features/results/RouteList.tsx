@@ -30,7 +30,7 @@ import { useListPosition } from './useListPosition';
 import { useOpenRoute } from './useOpenRoute';
 import type { RoutePages } from './useRoutePages';
 
-const FIRST_SCREEN_CARD_COUNT = 6;
+const FIRST_SCREEN_CARD_COUNT = 5;
 const CARD_GAP = 10;
 
 /** The paging controls sit between the main list and the other routes. */

@@ -75,8 +75,7 @@ export const StationList = memo(function StationList({
           message={t('stations.noMatch.message')}
         />
       }
-      initialNumToRender={14}
-      windowSize={7}
+      windowSize={5}
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

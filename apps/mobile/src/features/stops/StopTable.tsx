@@ -1,7 +1,7 @@
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
 
-import { Card, Divider, Text, TimelineMarker } from '../../components';
+import { Card, Divider, Text, TimelineMarker, useHasPainted } from '../../components';
 import type { TrainDetails } from '../../domain/train';
 import { useLocale } from '../../i18n';
 import { useNow } from '../../services';
@@ -13,6 +13,7 @@ import { StopRow, type StopMark } from './StopRow';
 
 /** The stops that are in view above the boarding stop when the table opens. */
 const LEADING_STOP_COUNT = 2;
+const FIRST_SCREEN_STOP_COUNT = 18;
 
 export interface StopRange {
   boardIndex: number;
@@ -31,6 +32,8 @@ export function StopTable({ train, boardIndex, alightIndex, delays }: StopTableP
   const scrollRef = useRef<ScrollView>(null);
   const hasOpenedRef = useRef(false);
   const lastIndex = train.stops.length - 1;
+  // A local train has up to 70 stops, so those below the first screen wait a frame.
+  const stopCount = useHasPainted() ? undefined : boardIndex + FIRST_SCREEN_STOP_COUNT;
 
   function scrollToStop({ nativeEvent }: LayoutChangeEvent): void {
     if (hasOpenedRef.current) return;
@@ -74,7 +77,7 @@ export function StopTable({ train, boardIndex, alightIndex, delays }: StopTableP
       </StopColumns>
       <Divider />
       <ScrollView ref={scrollRef} role="list">
-        {train.stops.map((stop, index) => (
+        {train.stops.slice(0, stopCount).map((stop, index) => (
           <StopRow
             key={index}
             stop={stop}
