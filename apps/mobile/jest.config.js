@@ -30,6 +30,7 @@ const sharedConfig = {
 
 /** @type {import('jest').Config} */
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     { ...sharedConfig, preset: 'jest-expo/ios', testMatch: ['**/*.test.ts?(x)'] },
