@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SPACING } from '../theme';
 import { Text } from './Text';
 
 export function SectionTitle({ children }: { children: string }): ReactNode {
