@@ -20,8 +20,9 @@ export interface LegValues {
 
 function extractGroup(text: string, pattern: RegExp): string {
   const group = pattern.exec(text)?.[1];
-  if (group === undefined)
+  if (group === undefined) {
     throw new Error(`text ${JSON.stringify(text)} does not match ${pattern}`);
+  }
   return group;
 }
 

@@ -14,8 +14,9 @@ const topology = JSON.parse(
 
 const { features } = feature(topology, topology.objects.countries);
 const geometry = features.find(({ id }) => id === TAIWAN_ISO_CODE)?.geometry;
-if (geometry?.type !== 'MultiPolygon')
+if (geometry?.type !== 'MultiPolygon') {
   throw new Error(`country ${TAIWAN_ISO_CODE} has no MultiPolygon`);
+}
 
 const mainIsland = maxBy(geometry.coordinates.flat(), (ring) => ring.length) ?? [];
 const points = mainIsland.map(([lng = 0, lat = 0]) => ({ lat: round(lat, 3), lng: round(lng, 3) }));

@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import type { Services } from '../services';
 
 export const POLL_INTERVAL_MS = 60_000;
+export const DELAYS_QUERY_KEY = ['delays'];
 
 /** Moving between screens within this time reuses the last response. */
 const STALE_TIME_MS = 15_000;

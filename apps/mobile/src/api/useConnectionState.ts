@@ -1,5 +1,8 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager, useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
+
+import { useServices } from '../services';
+import { DELAYS_QUERY_KEY } from './createQueryClient';
 
 function subscribeToOnline(listener: () => void): () => void {
   return onlineManager.subscribe(listener);
@@ -15,4 +18,11 @@ export function useIsOnline(): boolean {
 
 export function useIsAppActive(): boolean {
   return useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused());
+}
+
+/** Whether the latest request for delays failed. This sends no request of its own. */
+export function useIsServerFailing(): boolean {
+  const { api } = useServices();
+  const query = useQuery({ queryKey: DELAYS_QUERY_KEY, queryFn: api.fetchDelays, enabled: false });
+  return query.errorUpdatedAt > query.dataUpdatedAt;
 }

@@ -28,6 +28,13 @@ it('names the operator of a high-speed station only', () => {
   expect(texts).toEqual(['Tainan → HSR Tainan', '臺南 → 高鐵台南']);
 });
 
+it('shortens a long name in a title, so that the destination stays in view', () => {
+  const tainan = getStation(timetable, TAINAN);
+  const university = { ...tainan, nameEn: 'Chang Jung Christian University' };
+
+  expect(LOCALES.en.formatEndpointsTitle(university, tainan)).toBe('Chang Jung… → Tainan');
+});
+
 it.each([
   ['TRA', 'Puyuma', '207', ['TRA Express 207', '普悠瑪 207']],
   ['TRA', 'Local', '3732', ['TRA Local 3732', '區間 3732']],

@@ -5,6 +5,7 @@ import type { BilingualName, StationSummary } from '../domain/station';
 import type { Language } from './language';
 
 const FARE_FORMAT = new Intl.NumberFormat('en-US');
+const MAX_TITLE_NAME_LENGTH = 16;
 
 export interface TrainLabel {
   operator: Operator;
@@ -27,6 +28,8 @@ export interface RailFormatters {
   formatStationWithOperator: (station: StationSummary) => string;
   /** "Ruifang → HSR Tainan" */
   formatEndpoints: (from: StationSummary, to: StationSummary) => string;
+  /** "Chang Jung… → Tainan", for a one-line header. */
+  formatEndpointsTitle: (from: StationSummary, to: StationSummary) => string;
   /** "TRA Express 207" */
   formatTrain: (train: TrainLabel) => string;
   /** "Tze-Chiang 3000 · 207" */
@@ -41,6 +44,10 @@ export interface RailFormatters {
 
 export function stripLeadingZeros(trainNumber: string): string {
   return trainNumber.replace(/^0+(?=\d)/, '');
+}
+
+function shortenName(name: string): string {
+  return name.length > MAX_TITLE_NAME_LENGTH ? `${name.split(' ', 2).join(' ')}…` : name;
 }
 
 export function createRailFormatters(t: TFunction, language: Language): RailFormatters {
@@ -74,6 +81,7 @@ export function createRailFormatters(t: TFunction, language: Language): RailForm
     formatStation,
     formatStationWithOperator,
     formatEndpoints: (from, to) => `${formatStation(from)} → ${formatStation(to)}`,
+    formatEndpointsTitle: (from, to) => [from, to].map(formatStation).map(shortenName).join(' → '),
     formatTrain(train) {
       const category = train.trainType?.category;
       // Chinese type names are short and familiar; the romanised ones are neither.

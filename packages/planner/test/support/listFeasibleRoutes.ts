@@ -88,8 +88,9 @@ export function listFeasibleRoutes(snapshot: Snapshot, query: RouteQuery): Ride[
 
   function canConnect(previous: Ride, next: Ride): boolean {
     const gap = next.departure - previous.arrival;
-    if (gap < 0 || gap > 90 || toGroupId(previous.alightId) !== toGroupId(next.boardId))
+    if (gap < 0 || gap > 90 || toGroupId(previous.alightId) !== toGroupId(next.boardId)) {
       return false;
+    }
     const walkMinutes = getWalkMinutes(snapshot, previous.alightId, next.boardId);
     return gap >= (walkMinutes === 0 ? 8 : walkMinutes + 10) + query.extraTransferMinutes;
   }

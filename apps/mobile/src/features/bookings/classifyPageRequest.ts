@@ -23,8 +23,9 @@ function unwrapIntent(url: string): string {
 }
 
 export function classifyPageRequest(requestUrl: string): PageRequest {
-  if (/^https:\/\//i.test(requestUrl) || BLANK_FRAME_URLS.includes(requestUrl))
+  if (/^https:\/\//i.test(requestUrl) || BLANK_FRAME_URLS.includes(requestUrl)) {
     return { kind: 'page' };
+  }
 
   const url = unwrapIntent(requestUrl);
   const scheme = /^([a-z][a-z0-9+.-]*):/i.exec(url)?.[1]?.toLowerCase();

@@ -13,11 +13,13 @@ export function describeStatus(
   { t, formatDuration, formatSpokenDuration }: Locale,
   { delayMinutes, isCancelled }: Pick<StopStatus, 'delayMinutes' | 'isCancelled'>,
 ): StatusDescription | undefined {
-  if (isCancelled)
+  if (isCancelled) {
     return { text: t('delays.cancelled'), spokenText: t('delays.cancelled'), color: 'danger' };
+  }
   if (delayMinutes === null) return undefined;
-  if (delayMinutes === 0)
+  if (delayMinutes === 0) {
     return { text: t('delays.onTime'), spokenText: t('delays.onTime'), color: 'success' };
+  }
   return {
     text: t('delays.late', { duration: formatDuration(delayMinutes) }),
     spokenText: t('delays.late', { duration: formatSpokenDuration(delayMinutes) }),

@@ -4,7 +4,7 @@ import { MS_PER_HOUR, toTaiwanDate, type EpochMs } from '@twinrail/planner';
 import { useMemo } from 'react';
 
 import type { ServiceAlert } from '../../api/generated';
-import { POLL_INTERVAL_MS } from '../../api/createQueryClient';
+import { DELAYS_QUERY_KEY, POLL_INTERVAL_MS } from '../../api/createQueryClient';
 import { useNow, useServices } from '../../services';
 import { areDelaysFresh, createDelayIndex, type DelayIndex } from './delayIndex';
 
@@ -38,7 +38,7 @@ export function useDelays(intervals: readonly TravelInterval[]): {
     isError,
     isPaused,
   } = useQuery({
-    queryKey: ['delays'],
+    queryKey: DELAYS_QUERY_KEY,
     queryFn: api.fetchDelays,
     enabled: isFocused && isRelevant,
     refetchInterval: POLL_INTERVAL_MS,

@@ -2,6 +2,7 @@ import type { Timetable } from '@twinrail/planner';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Pin from 'lucide-react-native/icons/pin';
 import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Column, IconText, Text } from '../../components';
 import { useLocale } from '../../i18n';
@@ -37,7 +38,7 @@ export const NetworkCard = memo(function NetworkCard({
         />
       }
     >
-      <Column gap="md">
+      <Column gap="md" justify="center" style={styles.content}>
         <Text variant="name">{t('plan.network.title', { stationCount: stations.length })}</Text>
         <IconText icon={CloudOff}>{t('plan.network.offline')}</IconText>
         <IconText icon={Pin}>{t('plan.pinned.hint')}</IconText>
@@ -45,3 +46,5 @@ export const NetworkCard = memo(function NetworkCard({
     </MapCard>
   );
 });
+
+const styles = StyleSheet.create({ content: { minHeight: 164 } });

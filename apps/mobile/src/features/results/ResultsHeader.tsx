@@ -14,7 +14,7 @@ interface ResultsHeaderProps {
 }
 
 export function ResultsHeader({ timetable, query, sorting }: ResultsHeaderProps): ReactNode {
-  const { t, formatDate, formatEndpoints } = useLocale();
+  const { t, formatDate, formatEndpointsTitle } = useLocale();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const sortAction: HeaderAction | undefined = sorting && {
@@ -27,7 +27,7 @@ export function ResultsHeader({ timetable, query, sorting }: ResultsHeaderProps)
   return (
     <>
       <StackHeader
-        title={formatEndpoints(
+        title={formatEndpointsTitle(
           getStation(timetable, query.fromId),
           getStation(timetable, query.toId),
         )}

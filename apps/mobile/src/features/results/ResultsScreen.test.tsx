@@ -184,6 +184,15 @@ describe('The route list', () => {
     expect(listDepartureTimes()).toEqual(['09:30', '10:00']);
     expect(screen.getByText('Offline · timetable as of 8 Jan')).toBeOnTheScreen();
   });
+
+  it('gives the date of a fresh timetable too when the server answers 500', async () => {
+    await launchPlan();
+    await changeSwitches({ api: 'error' });
+
+    await pressControl('Search');
+
+    expect(screen.getByText('Couldn’t update · timetable as of 8 Jan')).toBeOnTheScreen();
+  });
 });
 
 describe('An empty result', () => {

@@ -3,10 +3,11 @@ import type { ReactNode } from 'react';
 
 import { Row, Text, Touchable } from '../../components';
 import { useLocale, type Locale } from '../../i18n';
-import { createStyles, RADIUS, SPACING } from '../../theme';
+import { createStyles, RADIUS, SPACING, useIsNarrow } from '../../theme';
 import type { Sorting } from './SortSheet';
 
 const HIGHLIGHT_ORDERS = ['duration', 'fare', 'transfers'] as const;
+const MIN_WIDTH_FOR_FULL_SPACING = 350;
 
 function formatBestValue(
   locale: Locale,
@@ -32,9 +33,10 @@ export function RouteHighlights({
 }: Sorting & { routes: readonly Route[] }): ReactNode {
   const locale = useLocale();
   const styles = useStyles();
+  const spacing = useIsNarrow(MIN_WIDTH_FOR_FULL_SPACING) ? SPACING.xs : SPACING.sm;
 
   return (
-    <Row wrap align="stretch">
+    <Row wrap gap={spacing} align="stretch">
       {HIGHLIGHT_ORDERS.map((order) => {
         const isSelected = order === sortOrder;
         const label = locale.t(`results.highlight.${order}`);
@@ -45,7 +47,11 @@ export function RouteHighlights({
             aria-label={`${label}: ${spokenText}`}
             accessibilityState={{ selected: isSelected }}
             onPress={() => onSort(isSelected ? 'departure' : order)}
-            style={[styles.highlight, isSelected && styles.selected]}
+            style={[
+              styles.highlight,
+              { paddingHorizontal: spacing + 2 },
+              isSelected && styles.selected,
+            ]}
           >
             <Text variant="secondary" color={isSelected ? 'primary' : 'textMuted'}>
               {label}
@@ -64,7 +70,6 @@ const useStyles = createStyles((colors) => ({
   highlight: {
     flexGrow: 1,
     maxWidth: '100%',
-    paddingHorizontal: SPACING.sm,
     paddingVertical: 6,
     borderWidth: 1,
     borderColor: colors.surfaceMuted,

@@ -4,6 +4,7 @@ import TrainFront from 'lucide-react-native/icons/train-front';
 import type { ReactNode } from 'react';
 
 import type { ServiceAlert } from '../../api/generated';
+import { useIsServerFailing } from '../../api/useConnectionState';
 import { Notice, TimeZoneNote } from '../../components';
 import { joinDetails, useLocale } from '../../i18n';
 import { useOpenScreen } from '../../navigation';
@@ -21,6 +22,7 @@ interface SearchNoticesProps {
 export function SearchNotices({ timetable, query, alerts }: SearchNoticesProps): ReactNode {
   const { t, formatDuration, formatName, formatStation } = useLocale();
   const openScreen = useOpenScreen();
+  const isServerFailing = useIsServerFailing();
 
   const [firstMode, secondMode] = query.modes;
   const activeOptions = joinDetails(
@@ -35,7 +37,7 @@ export function SearchNotices({ timetable, query, alerts }: SearchNoticesProps):
   return (
     <>
       <SampleTimetableTag />
-      <TimetableAgeNotice />
+      <TimetableAgeNotice isServerFailing={isServerFailing} />
       <ServiceAlerts alerts={alerts} operators={query.modes} />
       {activeOptions !== '' && <Notice icon={SlidersHorizontal} message={activeOptions} />}
       {findNearbyHighSpeed(timetable, query).map((suggestion) => (

@@ -23,8 +23,9 @@ export function formatEmptyTitle(
   { query, cause }: EmptyResult,
   today: IsoDate,
 ): string {
-  if (cause.kind === 'outsideWindow' && query.timeMode === 'arrival')
+  if (cause.kind === 'outsideWindow' && query.timeMode === 'arrival') {
     return t('results.empty.outsideWindow.titleForArrival', { time: query.time });
+  }
   if (cause.kind !== 'noMoreTrains') return t(`results.empty.${cause.kind}.title`);
 
   const isAfterMidnight = toOperatingDate(toInstant(query.date, query.time)) !== query.date;

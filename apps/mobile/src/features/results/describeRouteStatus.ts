@@ -10,8 +10,9 @@ function formatExpectedTimes({ t }: Locale, route: Route, status: RouteStatus): 
 
   const departure = toTaiwanTime(status.expectedDepAt);
   const departsLate = status.expectedDepAt !== route.depAt;
-  if (status.isConnectionAtRisk)
+  if (status.isConnectionAtRisk) {
     return departsLate ? t('results.expectedDeparture', { departure }) : undefined;
+  }
 
   return departsLate || status.expectedArrAt !== route.arrAt
     ? t('delays.expectedTimes', { departure, arrival: toTaiwanTime(status.expectedArrAt) })

@@ -25,8 +25,9 @@ export function findNearbyHighSpeed(
   return (['fromId', 'toId'] as const).flatMap((endpoint) => {
     const replacedStation = getStation(timetable, query[endpoint]);
     const namesake = findNamesake(timetable, replacedStation);
-    if (namesake?.station.operator !== 'HSR' || findStationPair(timetable, namesake.station.id))
+    if (namesake?.station.operator !== 'HSR' || findStationPair(timetable, namesake.station.id)) {
       return [];
+    }
 
     const suggestedQuery = { ...query, [endpoint]: namesake.station.id };
     if (findQueryError(timetable, suggestedQuery)) return [];

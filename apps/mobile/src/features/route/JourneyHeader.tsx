@@ -14,7 +14,7 @@ interface JourneyHeaderProps {
 
 export function JourneyHeader({ journey, action }: JourneyHeaderProps): ReactNode {
   const locale = useLocale();
-  const { t, formatDate, formatEndpoints } = locale;
+  const { t, formatDate, formatEndpointsTitle } = locale;
   const { shareText } = useServices();
 
   function shareJourney(): void {
@@ -25,7 +25,7 @@ export function JourneyHeader({ journey, action }: JourneyHeaderProps): ReactNod
 
   return (
     <StackHeader
-      title={formatEndpoints(journey.from, journey.to)}
+      title={formatEndpointsTitle(journey.from, journey.to)}
       subtitle={formatDate(getTravelDate(journey))}
       actions={[{ icon: Share, label: t('route.share'), onPress: shareJourney }, action]}
     />

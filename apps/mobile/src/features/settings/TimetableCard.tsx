@@ -16,8 +16,9 @@ export function TimetableCard(): ReactNode {
 
   async function updateTimetable(): Promise<void> {
     await refreshTimetable(services);
-    if (useTimetableStore.getState().refreshFailure === null)
+    if (useTimetableStore.getState().refreshFailure === null) {
       showToast('success', t('settings.timetable.upToDate'));
+    }
   }
 
   return (

@@ -10,14 +10,19 @@ import { joinDetails, useLocale } from '../../i18n';
 import { useTimetableStore } from './timetableStore';
 
 /** Gives the timetable's date whenever it cannot be confirmed as current. */
-export function TimetableAgeNotice(): ReactNode {
+export function TimetableAgeNotice({
+  isServerFailing = false,
+}: {
+  isServerFailing?: boolean;
+}): ReactNode {
   const { t, formatDate } = useLocale();
   const isOnline = useIsOnline();
   const fetchedAt = useTimetableStore((state) => state.current?.fetchedAt);
   const failure = useTimetableStore((state) => state.refreshFailure);
-  if (fetchedAt === undefined || (isOnline && failure === null)) return null;
-  if (failure === 'storageFull')
+  if (fetchedAt === undefined || (isOnline && !isServerFailing && failure === null)) return null;
+  if (failure === 'storageFull') {
     return <Notice icon={TriangleAlert} message={t('timetable.failure.storageFull')} />;
+  }
 
   const onlineCause = failure === 'unsupportedFormat' ? 'updateNeeded' : 'notUpdated';
   const date = formatDate(toTaiwanDate(fetchedAt), 'dayAndMonth');
