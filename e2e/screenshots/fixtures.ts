@@ -62,4 +62,3 @@ export const test = base.extend<ScreenshotOptions & ScreenshotFixtures>({
   },
 });
 
-export { expect };

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { operatorSchema, stationSummarySchema } from '../../domain/station';
 
-export const MAX_UNPINNED_COUNT = 50;
+const MAX_UNPINNED_COUNT = 50;
 
 const searchSchema = z.object({
   from: stationSummarySchema,
