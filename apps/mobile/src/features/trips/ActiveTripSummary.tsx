@@ -104,7 +104,7 @@ export function ActiveTripSummary({
             {step.station}
           </Text>
         </Column>
-        <Column align="flex-end" style={styles.stepColumn}>
+        <Column align="flex-end" style={[styles.stepColumn, styles.countdown]}>
           {step.times.map((time) => (
             <Text key={time} variant="secondary" color="onActiveTripMuted">
               {time}
@@ -144,6 +144,7 @@ export function ActiveTripSummary({
 const useStyles = createStyles((colors) => ({
   summary: { gap: SPACING.md, padding: SPACING.lg, backgroundColor: colors.activeTrip },
   stepColumn: { maxWidth: '100%' },
+  countdown: { marginLeft: 'auto' },
   nextStep: {
     paddingHorizontal: SPACING.md,
     paddingVertical: 10,
