@@ -9,6 +9,7 @@ import { setSwitches, switchesSchema, useSwitches } from '../switches';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { BrowserRefreshControl } from './BrowserRefreshControl';
 import { BrowserSwitch } from './BrowserSwitch';
+import { suppressClickAfterDrag } from './suppressClickAfterDrag';
 
 const DELIVERY_INTERVAL_MS = 500;
 
@@ -24,6 +25,7 @@ function connectSwitches(): void {
 }
 
 export function createBrowserServices(): Services {
+  suppressClickAfterDrag();
   connectSwitches();
   // react-native-web always reports a scale of 1.
   Dimensions.get('window').fontScale = useSwitches.getState().fontScale;
