@@ -61,4 +61,3 @@ export const test = base.extend<ScreenshotOptions & ScreenshotFixtures>({
     });
   },
 });
-

@@ -14,7 +14,7 @@ export const route = {
   },
   showStops: '顯示這班車的所有停靠站',
   book: '訂這段車票',
-  walk: '步行 {{minutes}} 分鐘 · {{stations}}',
+  walk: '步行 {{minutes}} 分 · {{stations}}',
   phase: {
     waiting: '下一段',
     riding: '搭乘中',
